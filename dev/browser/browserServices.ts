@@ -1,0 +1,21 @@
+import type { Services } from '@/services';
+import { nativeFilePicker } from '@/services/filePicker';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserImageCompressor } from './imageCompressor';
+import { browserNetworkStatus } from './networkStatus';
+import { browserSharing } from './sharing';
+import { browserTokenStorage } from './tokenStorage';
+import { browserUploader } from './uploader';
+
+export const browserServices: Services = {
+  urlScheme: 'http',
+  tokenStorage: browserTokenStorage,
+  networkStatus: browserNetworkStatus,
+  DatePicker: BrowserDatePicker,
+  // Expo's pickers open the browser's file chooser.
+  filePicker: nativeFilePicker,
+  imageCompressor: browserImageCompressor,
+  uploader: browserUploader,
+  sharing: browserSharing,
+};

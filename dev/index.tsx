@@ -1,0 +1,28 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import type { Services } from '@/services';
+
+// Some native modules throw on import in a browser, so each platform loads only its own services.
+function loadServices(): Services {
+  if (Platform.OS === 'web') {
+    return require<typeof import('./browser/browserServices')>('./browser/browserServices')
+      .browserServices;
+  }
+  const { nativeServices } = require<
+    typeof import('@/services/nativeServices')
+  >('@/services/nativeServices');
+  return { ...nativeServices, urlScheme: 'http' };
+}
+
+const services = loadServices();
+
+function Root(): ReactElement {
+  return <App services={services} />;
+}
+
+registerRootComponent(Root);

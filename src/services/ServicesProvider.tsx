@@ -1,0 +1,39 @@
+import { createContext, use, type ComponentType, type ReactElement, type ReactNode } from 'react';
+
+import type { FilePicker } from './filePicker';
+import type { ImageCompressor } from './imageCompressor';
+import type { DatePickerProps } from './NativeDatePicker';
+import type { NetworkStatus } from './networkStatus';
+import type { Sharing } from './sharing';
+import type { TokenStorage } from './tokenStorage';
+import type { Uploader } from './uploader';
+
+/** The device capabilities that an entry point passes to the app. */
+export interface Services {
+  /** The scheme of the server URL that is derived from a store address. */
+  urlScheme: 'https' | 'http';
+  tokenStorage: TokenStorage;
+  networkStatus: NetworkStatus;
+  DatePicker: ComponentType<DatePickerProps>;
+  filePicker: FilePicker;
+  imageCompressor: ImageCompressor;
+  uploader: Uploader;
+  sharing: Sharing;
+}
+
+interface ServicesProviderProps {
+  services: Services;
+  children: ReactNode;
+}
+
+const ServicesContext = createContext<Services | null>(null);
+
+export function ServicesProvider({ services, children }: ServicesProviderProps): ReactElement {
+  return <ServicesContext value={services}>{children}</ServicesContext>;
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesProvider ancestor');
+  return services;
+}

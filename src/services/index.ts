@@ -1,0 +1,10 @@
+// Implementations load native modules on import, so only an entry point imports them.
+export type { DatePickerProps } from './NativeDatePicker';
+export type { FilePicker, PhotoResult, PhotoSource } from './filePicker';
+export type { ImageCompressor } from './imageCompressor';
+export type { LocalFile, LocalPhoto } from './localFile';
+export type { NetworkStatus } from './networkStatus';
+export { ServicesProvider, useServices, type Services } from './ServicesProvider';
+export type { Sharing } from './sharing';
+export type { TokenStorage } from './tokenStorage';
+export type { Uploader, UploadRequest, UploadResponse } from './uploader';

@@ -1,0 +1,48 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { sanitizeFileName } from './localFile';
+
+/** Opens the system share sheet. Each `fileName` includes its extension. */
+export interface Sharing {
+  /** Shares plain text, which may be or contain a link. */
+  shareText: (text: string) => Promise<void>;
+  sharePdf: (document: { html: string; fileName: string }) => Promise<void>;
+  /** Rejects when the download fails or its HTTP status is not 2xx. */
+  shareDownload: (download: {
+    url: string;
+    headers?: Record<string, string>;
+    fileName: string;
+  }) => Promise<void>;
+}
+
+// iOS ignores the CSS `@page` margin, and Android ignores this option.
+const PDF_MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
+
+// The receiving app may read the file after the sheet closes, so the system purges it, not the app.
+function getCacheFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, 'shared');
+  directory.create({ idempotent: true });
+  return new File(directory, sanitizeFileName(fileName));
+}
+
+export const nativeSharing: Sharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+
+  async sharePdf({ html, fileName }) {
+    const { uri } = await printToFileAsync({ html, margins: PDF_MARGIN_POINTS });
+    const file = getCacheFile(fileName);
+    await new File(uri).move(file, { overwrite: true });
+    await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  },
+
+  async shareDownload({ url, headers, fileName }) {
+    const file = getCacheFile(fileName);
+    await File.downloadFileAsync(url, file, { headers, idempotent: true });
+    await shareAsync(file.uri);
+  },
+};
