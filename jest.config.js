@@ -2,6 +2,24 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const [packagePattern, ...otherPatterns] = transformIgnorePatterns;
 
+const TIMER_APIS = [
+  'Date',
+  'hrtime',
+  'performance',
+  'nextTick',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'requestIdleCallback',
+  'cancelIdleCallback',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
+
 const commonOptions = {
   roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
   resolver: 'react-native-reanimated/jest/resolver',
@@ -17,8 +35,21 @@ const commonOptions = {
   ],
 };
 
+function createAcceptanceProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
+    globalSetup: '<rootDir>/tests/support/setup/startServer.ts',
+    globalTeardown: '<rootDir>/tests/support/setup/stopServer.ts',
+    // `renderRouter` enables fake timers, under which real requests never complete.
+    fakeTimers: { doNotFake: TIMER_APIS },
+  };
+}
+
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
     {
       ...commonOptions,
@@ -26,5 +57,7 @@ module.exports = {
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
     },
+    createAcceptanceProject('ios'),
+    createAcceptanceProject('android'),
   ],
 };

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+
+import browserConfig from './playwright.config';
+
+export default defineConfig(browserConfig, {
+  testDir: 'tests/screenshots',
+  testMatch: '*.ts',
+  metadata: { hasDemoStore: true },
+  use: {
+    viewport: { width: Number(process.env.SCREENSHOT_WIDTH ?? 390), height: 844 },
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+  },
+});
