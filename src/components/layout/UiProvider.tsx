@@ -1,0 +1,23 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { ThemeProvider } from '@/theme';
+
+import { ConfirmProvider } from '../ui/overlays/ConfirmProvider';
+import { FeedbackProvider } from '../ui/overlays/FeedbackProvider';
+
+/** The providers that the design system's components require. */
+export function UiProvider({ children }: PropsWithChildren): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeProvider>
+          <FeedbackProvider>
+            <ConfirmProvider>{children}</ConfirmProvider>
+          </FeedbackProvider>
+        </ThemeProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

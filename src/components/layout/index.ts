@@ -1,0 +1,11 @@
+export { ActionBar } from './ActionBar';
+export { BottomBar } from './BottomBar';
+export { FormBody } from './FormBody';
+export { DetailHeader, HeaderButton, TabHeader } from './Header';
+export { ListBody, type ListBodyProps } from './ListBody';
+export { PagingFooter, type Paging } from './PagingFooter';
+export { Screen } from './Screen';
+export { ScrollBody } from './ScrollBody';
+export { TabBar, type TabBarItem } from './TabBar';
+export { UiProvider } from './UiProvider';
+export { useDiscardConfirmation } from './useDiscardConfirmation';

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Switch as PaperSwitch } from 'react-native-paper';
+
+interface SwitchProps {
+  accessibilityLabel: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+  disabled?: boolean;
+}
+
+export function Switch({ onChange, ...props }: SwitchProps): ReactElement {
+  return <PaperSwitch hitSlop={10} onValueChange={(value) => void onChange(value)} {...props} />;
+}

@@ -1,0 +1,14 @@
+export { addCalendarDays, addCalendarMonths, countDaysBetween } from './calendarDates';
+export type { CalendarDate, Instant } from './calendarDates';
+export { FormatProvider, useFormatters } from './FormatProvider';
+export { createFormatters, type Formatters } from './formatters';
+export {
+  deviceLocale,
+  formatCompactNumber,
+  formatCount,
+  formatFileSize,
+  formatNumber,
+  formatPercent,
+  pluralizeNoun,
+} from './numbers';
+export { getInitials, joinMetadata, normalizeDigits } from './text';

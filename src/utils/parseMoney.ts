@@ -1,0 +1,31 @@
+import { getCurrencySymbol, getDecimalSeparator, type MoneyFormat } from './money';
+import { normalizeDigits } from './text';
+
+// Inner groups of two digits are the Indian system: 12,34,567.
+const GROUPED_AMOUNT_PATTERNS = {
+  '.': /^([1-9]\d{0,2}(?:,\d{2,3})*,\d{3})(?:\.(\d*))?$/,
+  ',': /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
+};
+
+// Accepts either separator, because some Android keypads offer only the point in every locale.
+const UNGROUPED_AMOUNT_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
+
+/**
+ * Parses a typed, non-negative amount into minor units. Returns null when `text` is not an amount,
+ * has more fraction digits than the currency, or exceeds the safe integer range.
+ */
+export function parseMoney(text: string, format: MoneyFormat): number | null {
+  const numberText = normalizeDigits(text)
+    .replace(getCurrencySymbol(format), '')
+    .replace(/[\s'’]/g, '');
+  const match =
+    GROUPED_AMOUNT_PATTERNS[getDecimalSeparator(format.locale)].exec(numberText) ??
+    UNGROUPED_AMOUNT_PATTERN.exec(numberText);
+  if (!match) return null;
+
+  const [, integerPart = '', fractionPart = ''] = match;
+  if (integerPart + fractionPart === '' || fractionPart.length > format.exponent) return null;
+
+  const amount = Number(integerPart.replace(/\D/g, '') + fractionPart.padEnd(format.exponent, '0'));
+  return Number.isSafeInteger(amount) ? amount : null;
+}
