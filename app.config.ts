@@ -27,7 +27,10 @@ const config: ExpoConfig = {
     },
     // A backup would copy the cached store data and the offline queue to another device.
     allowBackup: false,
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],

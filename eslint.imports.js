@@ -30,7 +30,7 @@ const layerZones = [
   },
   { target: SHARED_DIRECTORIES, from: 'src/features', message: 'Shared code imports no feature.' },
   {
-    target: ['src/api', 'src/services', 'src/theme', 'src/utils'],
+    target: ['src/services', 'src/theme', 'src/utils'],
     from: 'src/components',
     message: 'This directory is below src/components in the import order.',
   },

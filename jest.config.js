@@ -32,6 +32,7 @@ const commonOptions = {
   setupFilesAfterEnv: [
     '<rootDir>/tests/support/setup/nativeMocks.ts',
     '<rootDir>/tests/support/setup/failOnConsoleError.ts',
+    '<rootDir>/tests/support/setup/configureTestingLibrary.ts',
   ],
 };
 

@@ -1,4 +1,6 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { NativeDatePicker } from './NativeDatePicker';
 
@@ -39,4 +41,21 @@ test('a value before minimumDate is confirmed as the displayed minimum', async (
   await fireEvent.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(props.onConfirm).toHaveBeenCalledWith('2027-04-01');
+});
+
+describe('on Android', () => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(DateTimePickerAndroid, 'open').mockReset().mockReturnValue();
+    jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
+  });
+  afterAll(() => jest.restoreAllMocks());
+
+  test('a render of the parent does not reopen the dialog', async () => {
+    await render(<NativeDatePicker {...createProps()} />);
+
+    await screen.rerender(<NativeDatePicker {...createProps()} />);
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
 });

@@ -37,10 +37,22 @@ function toPhotoResult({ assets }: ImagePicker.ImagePickerResult): PhotoResult {
   return { status: 'picked', photos };
 }
 
+function isPermissionError(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
+
 async function takePhoto(): Promise<PhotoResult> {
   const permission = await ImagePicker.requestCameraPermissionsAsync();
   if (!permission.granted) return { status: 'denied' };
-  return toPhotoResult(await ImagePicker.launchCameraAsync(photoOptions));
+  try {
+    return toPhotoResult(await ImagePicker.launchCameraAsync(photoOptions));
+  } catch (error) {
+    // On Android 9 and earlier the launch also requests the storage permission.
+    if (isPermissionError(error)) return { status: 'denied' };
+    throw error;
+  }
 }
 
 // The system photo picker runs in another process and needs no library permission.

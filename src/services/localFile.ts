@@ -15,7 +15,10 @@ export const MAX_PHOTO_SIDE_PIXELS = 2048;
 export const JPEG_QUALITY = 0.8;
 
 /** The longest side of `photo` after compression, which never upscales. */
-export function getCompressedSideLength({ width, height }: LocalPhoto): number {
+export function getCompressedSideLength({
+  width,
+  height,
+}: Pick<LocalPhoto, 'width' | 'height'>): number {
   return Math.min(Math.max(width, height) || MAX_PHOTO_SIDE_PIXELS, MAX_PHOTO_SIDE_PIXELS);
 }
 

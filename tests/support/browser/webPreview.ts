@@ -12,9 +12,9 @@ const ROOT_DIRECTORY = path.resolve(__dirname, '../../..');
 /** Writes the browser preview to dev/dist, unless REUSE_WEB_EXPORT is set. */
 export async function exportWebPreview() {
   if (process.env.REUSE_WEB_EXPORT) return;
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify', 'dev'], {
-    cwd: ROOT_DIRECTORY,
-  });
+  // Expo reads a directory that follows a boolean option as that option's value.
+  const options = ['--no-minify', '--platform', 'web', '--output-dir', 'dist'];
+  await promisify(execFile)('npx', ['expo', 'export', ...options, 'dev'], { cwd: ROOT_DIRECTORY });
 }
 
 /** Serves dev/dist on a free port, published as WEB_PREVIEW_URL. Returns the function that stops it. */
