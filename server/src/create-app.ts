@@ -1,0 +1,25 @@
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Dependencies } from './dependencies.ts';
+import { handleError, rejectUnknownRoute } from './http/error-handler.ts';
+import { createRequestLogger } from './http/request-logger.ts';
+import { routes } from './routes.ts';
+
+/** `middleware` runs before the routes. */
+export function createApp(dependencies: Dependencies, middleware: RequestHandler[] = []): Express {
+  const app = express();
+  app.set('trust proxy', dependencies.configuration.trustedProxyCount);
+  // No API response is cacheable, so hashing bodies for an ETag would be wasted work.
+  app.set('etag', false);
+  app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
+
+  for (const route of routes) {
+    app[route.method](route.path, (request, response) =>
+      route.serve({ request, response, dependencies }),
+    );
+  }
+
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,67 @@
+import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { Database } from './database.ts';
+
+// These statements send all rows as one JSON parameter. A VALUES list needs a parameter per value,
+// of which PostgreSQL accepts 65,535, and takes Drizzle far longer to build. The first row's keys
+// name the columns, so every row must have the same keys.
+
+type Row<Table extends PgTable> = Table['$inferInsert'];
+type ColumnName<Table extends PgTable> = keyof Row<Table> & string;
+
+export async function insertRows<Table extends PgTable>(
+  database: Database,
+  table: Table,
+  rows: Row<Table>[],
+): Promise<void> {
+  if (rows.length > 0) await database.execute(buildInsert(table, rows));
+}
+
+/**
+ * Inserts rows. Where one with the same `keyNames` exists, its other columns are replaced by the
+ * given values, or incremented by them.
+ */
+export async function upsertRows<Table extends PgTable>(
+  database: Database,
+  table: Table,
+  rows: Row<Table>[],
+  { keyNames, onConflict }: { keyNames: ColumnName<Table>[]; onConflict: 'replace' | 'increment' },
+): Promise<void> {
+  if (rows.length === 0) return;
+  const assignments = listColumnNames(table, rows)
+    .filter((name) => !keyNames.some((keyName) => keyName === name))
+    .map(toIdentifier)
+    .map((column) =>
+      onConflict === 'replace'
+        ? sql`${column} = excluded.${column}`
+        : sql`${column} = ${table}.${column} + excluded.${column}`,
+    );
+  await database.execute(sql`
+    ${buildInsert(table, rows)}
+    on conflict (${joinWithCommas(keyNames.map(toIdentifier))})
+    do update set ${joinWithCommas(assignments)}`);
+}
+
+function buildInsert(table: PgTable, rows: object[]): SQL {
+  const names = listColumnNames(table, rows);
+  const definitions = Object.entries(getTableColumns(table))
+    .filter(([name]) => names.includes(name))
+    .map(([name, column]) => `"${name}" ${column.getSQLType()}`);
+  return sql`
+    insert into ${table} (${joinWithCommas(names.map(toIdentifier))})
+    select * from json_to_recordset(${JSON.stringify(rows)})
+      as source (${sql.raw(definitions.join(', '))})`;
+}
+
+function listColumnNames(table: PgTable, [firstRow = {}]: object[]): string[] {
+  return Object.keys(getTableColumns(table)).filter((name) => name in firstRow);
+}
+
+function toIdentifier(columnName: string): SQL {
+  return sql.raw(`"${toSnakeCase(columnName)}"`);
+}
+
+function joinWithCommas(fragments: SQL[]): SQL {
+  return sql.join(fragments, sql`, `);
+}

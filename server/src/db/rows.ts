@@ -1,0 +1,16 @@
+/** Returns the row of a statement that always yields one, such as an aggregate or an INSERT. */
+export function getOnlyRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected exactly one row, received rowCount=${rows.length}`);
+  }
+  return row;
+}
+
+export function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+export function sumBy<Row>(rows: readonly Row[], getValue: (row: Row) => number): number {
+  return rows.reduce((sum, row) => sum + getValue(row), 0);
+}

@@ -1,0 +1,29 @@
+import { PgBoss } from 'pg-boss';
+import type { Dependencies } from '../dependencies.ts';
+import type { Job } from './job.ts';
+import { scheduledJobs } from './scheduled-jobs.ts';
+
+/** Schedules jobs. However many processes call this, one of them runs each occurrence. */
+export async function startJobs(
+  dependencies: Dependencies,
+  jobs: Job[] = scheduledJobs,
+): Promise<PgBoss> {
+  const { configuration, database, clock, logger } = dependencies;
+  const scheduler = new PgBoss({ connectionString: configuration.databaseUrl, max: 2 });
+  scheduler.on('error', (error) => logger.error({ err: error }, 'Job scheduler failed'));
+  await scheduler.start();
+
+  for (const job of jobs) {
+    await scheduler.createQueue(job.name, { policy: 'stately' });
+    await scheduler.schedule(job.name, job.cron, null, { missed: 'once' });
+    await scheduler.work(job.name, async () => {
+      try {
+        await job.run({ database, now: clock.getNow() }, dependencies);
+      } catch (error) {
+        logger.error({ err: error, jobName: job.name }, 'Job failed');
+        throw error;
+      }
+    });
+  }
+  return scheduler;
+}

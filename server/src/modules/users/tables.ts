@@ -1,0 +1,29 @@
+import { boolean, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from '../../db/columns.ts';
+import { createStoreIdColumn } from '../stores/store-columns.ts';
+import { ROLES } from './roles.ts';
+
+export const userRole = pgEnum('user_role', ROLES);
+
+export const users = pgTable(
+  'users',
+  {
+    storeId: createStoreIdColumn(),
+    id: uuid().notNull(),
+    name: text().notNull(),
+    /** Lowercase. */
+    email: text().notNull(),
+    role: userRole().notNull(),
+    passwordHash: text().notNull(),
+    /** False once an owner has removed the user's access. */
+    active: boolean().notNull().default(true),
+    pushEnabled: boolean().notNull().default(true),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.storeId, table.id] }),
+    unique('users_email').on(table.storeId, table.email),
+  ],
+);
+
+export type User = typeof users.$inferSelect;

@@ -1,0 +1,28 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { RequestHandler } from 'express';
+import { createApp } from './create-app.ts';
+import type { Dependencies } from './dependencies.ts';
+
+export interface RunningServer {
+  port: number;
+  /** Stops accepting connections, and waits for the requests in progress. */
+  stop: () => Promise<void>;
+}
+
+export async function startServer(
+  dependencies: Dependencies,
+  middleware: RequestHandler[] = [],
+): Promise<RunningServer> {
+  const { port, host } = dependencies.configuration;
+  const httpServer = createServer(createApp(dependencies, middleware));
+  await once(httpServer.listen(port, host), 'listening');
+
+  return {
+    port: (httpServer.address() as AddressInfo).port,
+    stop: async () => {
+      await once(httpServer.close(), 'close');
+    },
+  };
+}
