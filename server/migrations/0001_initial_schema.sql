@@ -1,4 +1,10 @@
+CREATE TYPE "public"."ledger_entry_type" AS ENUM('allocation', 'allocation_reversal', 'payment_refund', 'payment_void', 'order_refund', 'write_off', 'write_off_reversal');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('new_order', 'failed_payment', 'quote_expiring', 'new_chat_message', 'low_stock');--> statement-breakpoint
+CREATE TYPE "public"."order_event_type" AS ENUM('created', 'edited', 'status_changed', 'note', 'payment_failed');--> statement-breakpoint
+CREATE TYPE "public"."order_source" AS ENUM('app', 'storefront', 'import');--> statement-breakpoint
+CREATE TYPE "public"."order_status" AS ENUM('pending', 'processing', 'on_hold', 'completed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."quote_status" AS ENUM('in_progress', 'sent', 'accepted', 'converted', 'expired', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."period" AS ENUM('day', 'week', 'month', 'quarter', 'year', 'all');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('owner', 'finance', 'staff');--> statement-breakpoint
 CREATE TABLE "access_tokens" (
 	"token_hash" text PRIMARY KEY NOT NULL,
@@ -17,12 +23,95 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_refresh_token" UNIQUE("refresh_token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "companies" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"tax_id" text,
+	"payment_terms_days" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "companies_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "customers" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"company_id" uuid,
+	"billing_address" text,
+	"shipping_address" text,
+	"tax_exempt" boolean DEFAULT false NOT NULL,
+	"external_id" text,
+	"is_guest" boolean DEFAULT false NOT NULL,
+	"registered_at" timestamp (3) with time zone,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "customers_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "customers_external_id" UNIQUE("store_id","external_id")
+);
+--> statement-breakpoint
 CREATE TABLE "request_hashes" (
 	"store_id" uuid NOT NULL,
 	"record_type" text NOT NULL,
 	"id" uuid NOT NULL,
 	"payload_hash" text NOT NULL,
 	CONSTRAINT "request_hashes_store_id_record_type_id_pk" PRIMARY KEY("store_id","record_type","id")
+);
+--> statement-breakpoint
+CREATE TABLE "inventory_levels" (
+	"store_id" uuid NOT NULL,
+	"product_id" uuid NOT NULL,
+	"location_id" uuid NOT NULL,
+	"on_hand" bigint DEFAULT 0 NOT NULL,
+	"reserved" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "inventory_levels_store_id_product_id_location_id_pk" PRIMARY KEY("store_id","product_id","location_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"issue_date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"discount_amount" bigint NOT NULL,
+	"shipping_amount" bigint NOT NULL,
+	"tax" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"applied_total" bigint NOT NULL,
+	"refunded_total" bigint NOT NULL,
+	"written_off_total" bigint NOT NULL,
+	"amount_due" bigint NOT NULL,
+	"payment_failed" boolean NOT NULL,
+	"voided_at" timestamp (3) with time zone,
+	CONSTRAINT "invoices_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "invoices_order" UNIQUE("store_id","order_id"),
+	CONSTRAINT "invoices_not_negative" CHECK (least("invoices"."total", "invoices"."applied_total", "invoices"."refunded_total", "invoices"."written_off_total", "invoices"."amount_due") >= 0),
+	CONSTRAINT "invoices_amount_due" CHECK ("invoices"."voided_at" is not null or "invoices"."amount_due" = "invoices"."total" - "invoices"."refunded_total" - "invoices"."written_off_total" - "invoices"."applied_total"),
+	CONSTRAINT "invoices_void" CHECK ("invoices"."voided_at" is null or ("invoices"."amount_due" = 0 and "invoices"."applied_total" = 0))
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"type" "ledger_entry_type" NOT NULL,
+	"amount" bigint NOT NULL,
+	"payment_id" uuid,
+	"invoice_id" uuid,
+	"reversed_entry_id" uuid,
+	"reason" text,
+	"author_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "ledger_entries_amount" CHECK ("ledger_entries"."amount" > 0),
+	CONSTRAINT "ledger_entries_payment" CHECK (("ledger_entries"."payment_id" is null) = ("ledger_entries"."type" in ('order_refund', 'write_off', 'write_off_reversal'))),
+	CONSTRAINT "ledger_entries_invoice" CHECK (("ledger_entries"."invoice_id" is null) = ("ledger_entries"."type" in ('payment_refund', 'payment_void'))),
+	CONSTRAINT "ledger_entries_reversal" CHECK (("ledger_entries"."reversed_entry_id" is not null) = ("ledger_entries"."type" in ('allocation_reversal', 'write_off_reversal')))
 );
 --> statement-breakpoint
 CREATE TABLE "locations" (
@@ -54,10 +143,194 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "order_events" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "order_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"type" "order_event_type" NOT NULL,
+	"status" "order_status",
+	"text" text,
+	"author_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_events_store_id_order_id_sequence_pk" PRIMARY KEY("store_id","order_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"store_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" uuid,
+	"product_name" text NOT NULL,
+	"sku" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"unit_price" bigint NOT NULL,
+	"line_total" bigint NOT NULL,
+	"order_id" uuid NOT NULL,
+	"stock_quantity" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "order_lines_store_id_order_id_position_pk" PRIMARY KEY("store_id","order_id","position"),
+	CONSTRAINT "order_lines_total" CHECK ("order_lines"."quantity" > 0 and "order_lines"."unit_price" >= 0 and "order_lines"."line_total" = "order_lines"."quantity" * "order_lines"."unit_price")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"number_digits" text COLLATE "C" GENERATED ALWAYS AS (regexp_replace(number, '[^0-9]', '', 'g')) STORED NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"billing_address" text,
+	"shipping_address" text,
+	"notes" text NOT NULL,
+	"item_count" integer NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"discount_amount" bigint NOT NULL,
+	"shipping_amount" bigint NOT NULL,
+	"tax_rate_ppm" integer NOT NULL,
+	"tax" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" "order_status" NOT NULL,
+	"source" "order_source" NOT NULL,
+	"location_id" uuid,
+	"quote_id" uuid,
+	"external_id" text,
+	"external_updated_at" timestamp (3) with time zone,
+	CONSTRAINT "orders_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "orders_total" CHECK ("orders"."source" <> 'app' or ("orders"."discount_amount" between 0 and "orders"."subtotal" and "orders"."total" = "orders"."subtotal" - "orders"."discount_amount" + "orders"."shipping_amount" + "orders"."tax"))
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"method" text NOT NULL,
+	"reference" text,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	"received_date" date NOT NULL,
+	"applied_total" bigint NOT NULL,
+	"refunded_total" bigint NOT NULL,
+	"unapplied" bigint NOT NULL,
+	"voided_at" timestamp (3) with time zone,
+	"external_id" text,
+	"author_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "payments_not_negative" CHECK ("payments"."amount" > 0 and least("payments"."applied_total", "payments"."refunded_total", "payments"."unapplied") >= 0),
+	CONSTRAINT "payments_unapplied" CHECK ("payments"."voided_at" is not null or "payments"."unapplied" = "payments"."amount" - "payments"."refunded_total" - "payments"."applied_total"),
+	CONSTRAINT "payments_void" CHECK ("payments"."voided_at" is null or greatest("payments"."unapplied", "payments"."applied_total", "payments"."refunded_total") = 0)
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sku" text NOT NULL,
+	"name" text NOT NULL,
+	"price" bigint NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"is_low_stock" boolean DEFAULT false NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "products_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "products_sku" UNIQUE("store_id","sku"),
+	CONSTRAINT "products_price" CHECK ("products"."price" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "quote_lines" (
+	"store_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"product_name" text NOT NULL,
+	"sku" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"unit_price" bigint NOT NULL,
+	"line_total" bigint NOT NULL,
+	"quote_id" uuid NOT NULL,
+	CONSTRAINT "quote_lines_store_id_quote_id_position_pk" PRIMARY KEY("store_id","quote_id","position"),
+	CONSTRAINT "quote_lines_total" CHECK ("quote_lines"."quantity" > 0 and "quote_lines"."unit_price" >= 0 and "quote_lines"."line_total" = "quote_lines"."quantity" * "quote_lines"."unit_price")
+);
+--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"number_digits" text COLLATE "C" GENERATED ALWAYS AS (regexp_replace(number, '[^0-9]', '', 'g')) STORED NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"billing_address" text,
+	"shipping_address" text,
+	"notes" text NOT NULL,
+	"item_count" integer NOT NULL,
+	"subtotal" bigint NOT NULL,
+	"discount_amount" bigint NOT NULL,
+	"shipping_amount" bigint NOT NULL,
+	"tax_rate_ppm" integer NOT NULL,
+	"tax" bigint NOT NULL,
+	"total" bigint NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" "quote_status" NOT NULL,
+	"expires_at" date NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "quotes_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "quotes_total" CHECK ("quotes"."discount_amount" between 0 and "quotes"."subtotal" and "quotes"."total" = "quotes"."subtotal" - "quotes"."discount_amount" + "quotes"."shipping_amount" + "quotes"."tax")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "customer_sales" (
+	"store_id" uuid NOT NULL,
+	"period" "period" NOT NULL,
+	"period_start" date NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"order_count" integer NOT NULL,
+	"total_sales" bigint NOT NULL,
+	"outstanding" bigint NOT NULL,
+	CONSTRAINT "customer_sales_store_id_customer_id_period_period_start_pk" PRIMARY KEY("store_id","customer_id","period","period_start")
+);
+--> statement-breakpoint
+CREATE TABLE "daily_totals" (
+	"store_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"order_count" integer NOT NULL,
+	"unpaid_count" integer NOT NULL,
+	"failed_payment_count" integer NOT NULL,
+	"gross_sales" bigint NOT NULL,
+	"discounts" bigint NOT NULL,
+	"refunds" bigint NOT NULL,
+	"tax" bigint NOT NULL,
+	"shipping" bigint NOT NULL,
+	"paid" bigint NOT NULL,
+	"outstanding" bigint NOT NULL,
+	"due_count" integer NOT NULL,
+	"due_amount" bigint NOT NULL,
+	"money_received" bigint NOT NULL,
+	"unapplied" bigint NOT NULL,
+	"unapplied_count" integer NOT NULL,
+	"money_refunded" bigint NOT NULL,
+	CONSTRAINT "daily_totals_store_id_local_date_pk" PRIMARY KEY("store_id","local_date")
+);
+--> statement-breakpoint
+CREATE TABLE "product_sales" (
+	"store_id" uuid NOT NULL,
+	"period" "period" NOT NULL,
+	"period_start" date NOT NULL,
+	"product_id" uuid NOT NULL,
+	"units" bigint NOT NULL,
+	"revenue" bigint NOT NULL,
+	CONSTRAINT "product_sales_store_id_period_period_start_product_id_pk" PRIMARY KEY("store_id","period","period_start","product_id")
+);
+--> statement-breakpoint
+CREATE TABLE "document_counters" (
+	"store_id" uuid NOT NULL,
+	"prefix" text NOT NULL,
+	"issued_count" integer NOT NULL,
+	CONSTRAINT "document_counters_store_id_prefix_pk" PRIMARY KEY("store_id","prefix")
 );
 --> statement-breakpoint
 CREATE TABLE "default_store" (
@@ -101,15 +374,80 @@ ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_store_id_stores_id_fk"
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_store_id_session_id_sessions_store_id_id_fk" FOREIGN KEY ("store_id","session_id") REFERENCES "public"."sessions"("store_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "companies" ADD CONSTRAINT "companies_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_company_id_companies_store_id_id_fk" FOREIGN KEY ("store_id","company_id") REFERENCES "public"."companies"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_hashes" ADD CONSTRAINT "request_hashes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_product_id_products_store_id_id_fk" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_location_id_locations_store_id_id_fk" FOREIGN KEY ("store_id","location_id") REFERENCES "public"."locations"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_store_id_order_id_orders_store_id_id_fk" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_payment_id_payments_store_id_id_fk" FOREIGN KEY ("store_id","payment_id") REFERENCES "public"."payments"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_invoice_id_invoices_store_id_id_fk" FOREIGN KEY ("store_id","invoice_id") REFERENCES "public"."invoices"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_reversed_entry_id_ledger_entries_store_id_id_fk" FOREIGN KEY ("store_id","reversed_entry_id") REFERENCES "public"."ledger_entries"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_author_id_users_store_id_id_fk" FOREIGN KEY ("store_id","author_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_store_id_order_id_orders_store_id_id_fk" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_events" ADD CONSTRAINT "order_events_store_id_author_id_users_store_id_id_fk" FOREIGN KEY ("store_id","author_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_store_id_order_id_orders_store_id_id_fk" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_store_id_product_id_products_store_id_id_fk" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_location_id_locations_store_id_id_fk" FOREIGN KEY ("store_id","location_id") REFERENCES "public"."locations"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_quote_id_quotes_store_id_id_fk" FOREIGN KEY ("store_id","quote_id") REFERENCES "public"."quotes"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_author_id_users_store_id_id_fk" FOREIGN KEY ("store_id","author_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_lines" ADD CONSTRAINT "quote_lines_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_lines" ADD CONSTRAINT "quote_lines_store_id_quote_id_quotes_store_id_id_fk" FOREIGN KEY ("store_id","quote_id") REFERENCES "public"."quotes"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_lines" ADD CONSTRAINT "quote_lines_store_id_product_id_products_store_id_id_fk" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_sales" ADD CONSTRAINT "customer_sales_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "product_sales" ADD CONSTRAINT "product_sales_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "document_counters" ADD CONSTRAINT "document_counters_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "default_store" ADD CONSTRAINT "default_store_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_by_session" ON "access_tokens" USING btree ("store_id","session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("store_id","user_id");--> statement-breakpoint
+CREATE INDEX "customers_by_email" ON "customers" USING btree ("store_id","email");--> statement-breakpoint
+CREATE INDEX "customers_by_company" ON "customers" USING btree ("store_id","company_id");--> statement-breakpoint
+CREATE INDEX "customers_by_last_use" ON "customers" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
+CREATE INDEX "customers_by_registration" ON "customers" USING btree ("store_id","registered_at");--> statement-breakpoint
+CREATE INDEX "inventory_levels_by_location" ON "inventory_levels" USING btree ("store_id","location_id");--> statement-breakpoint
+CREATE INDEX "invoices_by_creation" ON "invoices" USING btree ("store_id","created_at","order_id");--> statement-breakpoint
+CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("store_id","customer_id","created_at","order_id");--> statement-breakpoint
+CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("store_id","created_at","order_id") WHERE "invoices"."amount_due" > 0;--> statement-breakpoint
+CREATE INDEX "invoices_payment_failed" ON "invoices" USING btree ("store_id","created_at","order_id") WHERE "invoices"."amount_due" > 0 and "invoices"."payment_failed";--> statement-breakpoint
+CREATE INDEX "ledger_entries_by_payment" ON "ledger_entries" USING btree ("store_id","payment_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_by_invoice" ON "ledger_entries" USING btree ("store_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "ledger_entries_reversals" ON "ledger_entries" USING btree ("store_id","reversed_entry_id") WHERE "ledger_entries"."reversed_entry_id" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("store_id","user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "notifications_unread" ON "notifications" USING btree ("store_id","user_id") WHERE "notifications"."read_at" is null;
+CREATE INDEX "notifications_unread" ON "notifications" USING btree ("store_id","user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "order_lines_by_product" ON "order_lines" USING btree ("store_id","product_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_quote" ON "orders" USING btree ("store_id","quote_id") WHERE "orders"."quote_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_external_id" ON "orders" USING btree ("store_id","external_id") WHERE "orders"."external_id" is not null;--> statement-breakpoint
+CREATE INDEX "orders_by_creation" ON "orders" USING btree ("store_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_customer" ON "orders" USING btree ("store_id","customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_number" ON "orders" USING btree ("store_id","number_digits");--> statement-breakpoint
+CREATE INDEX "orders_on_hold" ON "orders" USING btree ("store_id","created_at","id") WHERE "orders"."status" = 'on_hold';--> statement-breakpoint
+CREATE INDEX "orders_open_by_location" ON "orders" USING btree ("store_id","location_id") WHERE "orders"."status" in ('pending', 'processing', 'on_hold');--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_external_id" ON "payments" USING btree ("store_id","external_id") WHERE "payments"."external_id" is not null;--> statement-breakpoint
+CREATE INDEX "payments_by_receipt" ON "payments" USING btree ("store_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "payments_by_customer" ON "payments" USING btree ("store_id","customer_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "products_by_last_use" ON "products" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
+CREATE INDEX "quote_lines_by_product" ON "quote_lines" USING btree ("store_id","product_id");--> statement-breakpoint
+CREATE INDEX "quotes_by_customer" ON "quotes" USING btree ("store_id","customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_by_number" ON "quotes" USING btree ("store_id","number_digits");--> statement-breakpoint
+CREATE INDEX "customer_sales_by_total" ON "customer_sales" USING btree ("store_id","period","period_start","total_sales","customer_id");

@@ -8,7 +8,6 @@ import type { Database } from './database.ts';
 // name the columns, so every row must have the same keys.
 
 type Row<Table extends PgTable> = Table['$inferInsert'];
-type ColumnName<Table extends PgTable> = keyof Row<Table> & string;
 
 export async function insertRows<Table extends PgTable>(
   database: Database,
@@ -26,11 +25,11 @@ export async function upsertRows<Table extends PgTable>(
   database: Database,
   table: Table,
   rows: Row<Table>[],
-  { keyNames, onConflict }: { keyNames: ColumnName<Table>[]; onConflict: 'replace' | 'increment' },
+  { keyNames, onConflict }: { keyNames: string[]; onConflict: 'replace' | 'increment' },
 ): Promise<void> {
   if (rows.length === 0) return;
   const assignments = listColumnNames(table, rows)
-    .filter((name) => !keyNames.some((keyName) => keyName === name))
+    .filter((name) => !keyNames.includes(name))
     .map(toIdentifier)
     .map((column) =>
       onConflict === 'replace'

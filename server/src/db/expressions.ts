@@ -3,6 +3,7 @@ import {
   type Column,
   eq,
   type GetColumnData,
+  type Placeholder,
   type SQL,
   sql,
   type SQLWrapper,
@@ -23,14 +24,14 @@ export function matchRecord(
 }
 
 /** Like `inArray`, with one array parameter however many values there are. */
-export function equalsAny(column: Column, values: string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+export function equalsAny(column: Column, values: string[] | Placeholder): SQL {
+  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
 }
 
 export function matchRecords(
   table: StoreOwnedTable,
-  storeId: string,
-  ids: string[],
+  storeId: string | Placeholder,
+  ids: string[] | Placeholder,
 ): SQL | undefined {
   return and(eq(table.storeId, storeId), equalsAny(table.id, ids));
 }
@@ -42,14 +43,14 @@ export function sumOrZero(expression: SQLWrapper, condition?: SQL): SQL<number> 
 }
 
 /**
- * Aggregates rows into a JSON array, so that a subquery reads child rows in the same snapshot as
- * their parent. JSON has no date type: leave instant columns out.
+ * A subquery that reads child rows as a JSON array, in the same snapshot as their parent. JSON has
+ * no date type: leave instant columns out.
  */
-export function aggregateRows<Columns extends Record<string, Column>>(
+export function selectChildRows<Columns extends Record<string, Column>>(
   columns: Columns,
-  sortColumn: Column,
+  { from, where, orderBy }: { from: SQLWrapper; where: SQL | undefined; orderBy: SQLWrapper },
 ): SQL<{ [Name in keyof Columns]: GetColumnData<Columns[Name]> }[]> {
   const pairs = Object.entries(columns).map(([name, column]) => sql`${name}::text, ${column}`);
-  const row = sql`json_build_object(${sql.join(pairs, sql`, `)})`;
-  return sql`coalesce(json_agg(${row} order by ${sortColumn}), '[]')`;
+  const rows = sql`json_agg(json_build_object(${sql.join(pairs, sql`, `)}) order by ${orderBy})`;
+  return sql`(select coalesce(${rows}, '[]') from ${from} where ${where})`;
 }

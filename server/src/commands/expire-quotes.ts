@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const expireQuotesCommand = new Command('expire-quotes');

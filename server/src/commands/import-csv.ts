@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const importCsvCommand = new Command('import-csv');

@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const verifyLedgerCommand = new Command('verify-ledger');
