@@ -1,4 +1,5 @@
 export { useBottomInset } from './useBottomInset';
 export { useDebouncedValue } from './useDebouncedValue';
 export { useDisclosure, type Disclosure } from './useDisclosure';
+export { useIsInsideTabs } from './useIsInsideTabs';
 export { useIsLargeText } from './useIsLargeText';

@@ -15,7 +15,7 @@ export const lightColors = {
   primaryStrong: '#1D4ED8',
   primarySoft: '#DBEAFE',
   onPrimary: '#FFFFFF',
-  onPrimaryMuted: '#DBEAFE',
+  onPrimaryMuted: '#EBF3FF',
   positive: '#15803D',
   destructive: '#DC2626',
   header: '#2563EB',

@@ -26,7 +26,10 @@ export function ActionBar({ children, total, disabledReason }: ActionBarProps): 
         <DisabledReason reason={disabledReason} />
         <ButtonGroup>
           {total && (
-            <View accessible className={`justify-center pr-2 ${isLargeText ? 'w-full' : 'grow'}`}>
+            <View
+              accessible
+              className={`justify-center pr-2 ${isLargeText ? 'w-full' : 'min-w-[37%]'}`}
+            >
               <Text variant="metadata" tone="muted" maxFontSizeMultiplier={1.5}>
                 {total.label}
               </Text>

@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PagingFooter, type Paging } from './PagingFooter';
+import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { useBodyProps, type BodyOptions } from './useBodyProps';
 
 // By default FlashList anchors the visible rows, which would hide a new first row above the viewport.
@@ -30,6 +31,7 @@ function RowSeparator(): ReactElement {
 export function ListBody<Item>(props: ListBodyProps<Item>): ReactElement {
   const { items, renderItem, getKey, getItemType, header, footer, emptyState, paging } = props;
   const bodyProps = useBodyProps(props);
+  const listRef = useRef<FlashListRef<Item>>(null);
 
   function loadNextPage(): void {
     if (paging?.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError) {
@@ -38,30 +40,34 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactElement {
   }
 
   return (
-    <FlashList
-      {...bodyProps}
-      data={items}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      keyExtractor={getKey}
-      getItemType={getItemType}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      ItemSeparatorComponent={RowSeparator}
-      ListHeaderComponent={
-        // The empty last child turns the gap into a bottom margin only when `header` renders a view.
-        <View className="gap-3">
-          {header}
-          <View />
-        </View>
-      }
-      ListEmptyComponent={<View className="grow">{emptyState}</View>}
-      ListFooterComponent={
-        <View>
-          {paging && <PagingFooter paging={paging} />}
-          {footer ? <View className="gap-3 pt-3">{footer}</View> : null}
-        </View>
-      }
-    />
+    <>
+      <ScrollToTopOnTabPress scrollRef={listRef} />
+      <FlashList
+        ref={listRef}
+        {...bodyProps}
+        data={items}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        keyExtractor={getKey}
+        getItemType={getItemType}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        ItemSeparatorComponent={RowSeparator}
+        ListHeaderComponent={
+          // The empty last child turns the gap into a bottom margin only when `header` renders a view.
+          <View className="gap-3">
+            {header}
+            <View />
+          </View>
+        }
+        ListEmptyComponent={<View className="grow">{emptyState}</View>}
+        ListFooterComponent={
+          <View>
+            {paging && <PagingFooter paging={paging} />}
+            {footer ? <View className="gap-3 pt-3">{footer}</View> : null}
+          </View>
+        }
+      />
+    </>
   );
 }

@@ -2,6 +2,7 @@ export { ActionBar } from './ActionBar';
 export { BottomBar } from './BottomBar';
 export { FormBody } from './FormBody';
 export { DetailHeader, HeaderButton, TabHeader } from './Header';
+export { KeyboardAvoidingBody } from './KeyboardAvoidingBody';
 export { ListBody, type ListBodyProps } from './ListBody';
 export { PagingFooter, type Paging } from './PagingFooter';
 export { Screen } from './Screen';

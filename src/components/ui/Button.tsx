@@ -1,16 +1,17 @@
 import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import { radii, sizes, textStyles, useThemeColors, type ThemeColors } from '@/theme';
 
 import type { Action } from './action';
+import { Icon } from './Icon';
 import { MAX_FONT_SCALE } from './Text';
 import { estimateTextWidth } from './textWidth';
 
 interface ButtonAppearance {
   mode: 'contained' | 'outlined' | 'text';
-  content: keyof ThemeColors;
+  content: 'onPrimary' | 'info' | 'danger';
   background?: keyof ThemeColors;
 }
 
@@ -53,11 +54,16 @@ export function Button({
     (useWindowDimensions().width - RESERVED_WIDTH) /
     estimateTextWidth(label, textStyles.heading.fontSize);
 
+  const leading = loading ? (
+    <ActivityIndicator accessibilityLabel="In progress" color={colors[content]} />
+  ) : (
+    icon && <Icon name={icon} tone={disabled ? 'muted' : content} />
+  );
+
   return (
     <PaperButton
       mode={mode}
-      icon={icon}
-      loading={loading}
+      icon={leading && (() => leading)}
       disabled={disabled && !loading}
       onPress={() => loading || onPress()}
       accessibilityLabel={accessibilityLabel}
@@ -75,7 +81,7 @@ export function Button({
       ]}
       labelStyle={[
         styles.label,
-        (icon !== undefined || loading) && mode !== 'text' && styles.labelAfterIcon,
+        leading && (mode === 'text' ? styles.textLabelAfterIcon : styles.labelAfterIcon),
       ]}
     >
       {label}
@@ -97,5 +103,7 @@ const styles = StyleSheet.create({
   inline: { alignSelf: 'center', maxWidth: '100%' },
   inlineContent: { paddingHorizontal: 12 },
   label: { ...textStyles.heading, marginLeft: 8, marginRight: 8 },
+  // These offset the negative margin that Paper gives the icon.
   labelAfterIcon: { marginLeft: 24, marginRight: 16 },
+  textLabelAfterIcon: { marginLeft: 14 },
 });

@@ -44,7 +44,10 @@ export function IconButton({
       <View className={`items-center justify-center ${appearance.className}`}>
         <Icon name={icon} size={appearance.iconSize} tone={tone ?? appearance.tone} />
       </View>
-      <CountBadge count={badgeCount} className="absolute right-0.5 top-0.5" />
+      <CountBadge
+        count={badgeCount}
+        className={`absolute top-0.5 ${badgeCount > 9 ? '-right-1.5' : 'right-0.5'}`}
+      />
     </Pressable>
   );
 }

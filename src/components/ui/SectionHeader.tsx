@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Action } from './action';
+import { MetadataText } from './MetadataText';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
 
@@ -26,11 +27,7 @@ export function SectionHeader({
       <Text role="heading" variant="heading" className="max-w-full">
         {title}
       </Text>
-      {trailingText ? (
-        <Text variant="metadata" tone="muted">
-          {trailingText}
-        </Text>
-      ) : null}
+      <MetadataText>{trailingText}</MetadataText>
       {action && <TextLink {...action} />}
     </View>
   );

@@ -31,7 +31,7 @@ export function SegmentedControl<Value extends string>({
             className="flex-1 px-0.5 py-1 active:opacity-70"
           >
             <View
-              className={`min-h-9 grow justify-center rounded-[9px] p-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+              className={`min-h-9 grow justify-center rounded-[9px] p-1 ${isSelected ? 'bg-surface' : 'bg-surface-muted'}`}
               style={isSelected ? shadows.card : undefined}
             >
               <Text

@@ -22,6 +22,7 @@ export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Logo } from './Logo';
+export { MetadataText } from './MetadataText';
 export { Money } from './Money';
 export { Notice } from './Notice';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';

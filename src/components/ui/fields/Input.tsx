@@ -7,6 +7,8 @@ import { fontFamilies, useThemeColors } from '@/theme';
 
 import { MAX_FONT_SCALE } from '../Text';
 
+export const INPUT_FONT_SIZE = 16;
+
 export type InputInstance = ComponentRef<typeof TextInput>;
 
 export type InputProps = Omit<TextInputProps, 'editable' | 'readOnly' | 'ref'> & {
@@ -17,6 +19,8 @@ export type InputProps = Omit<TextInputProps, 'editable' | 'readOnly' | 'ref'> &
   isInvalid?: boolean;
   disabled?: boolean;
   compact?: boolean;
+  /** The frame's width. By default it fills a column parent. */
+  width?: number;
   /** Layout classes for the frame. */
   className?: string;
 };
@@ -31,7 +35,7 @@ interface FrameState {
 export function getFrameClassName({ isInvalid, isFocused, disabled, compact }: FrameState): string {
   const validBorderClassName = isFocused ? 'border-info' : 'border-input-border';
   return [
-    'flex-row items-center rounded-control border',
+    'max-w-full flex-row items-center rounded-control border',
     compact ? 'min-h-11' : 'min-h-12',
     disabled ? 'bg-surface-muted' : 'bg-surface',
     isInvalid ? 'border-danger' : validBorderClassName,
@@ -47,6 +51,7 @@ export function Input(props: InputProps): ReactElement {
     isInvalid,
     disabled,
     compact,
+    width,
     className = '',
     ...inputProps
   } = props;
@@ -62,7 +67,7 @@ export function Input(props: InputProps): ReactElement {
       tabIndex={-1}
       onPress={() => inputRef.current?.focus()}
       className={`${getFrameClassName({ isInvalid, isFocused, disabled, compact })} ${className}`}
-      style={isFocused ? focusRing : undefined}
+      style={{ ...(width !== undefined && { width }), ...(isFocused && focusRing) }}
     >
       {leading}
       <TextInput
@@ -105,7 +110,7 @@ const styles = StyleSheet.create({
     paddingTop: 10,
     paddingBottom: 10,
     fontFamily: fontFamilies.regular,
-    fontSize: 16,
+    fontSize: INPUT_FONT_SIZE,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

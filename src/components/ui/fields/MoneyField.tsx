@@ -1,16 +1,26 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '@/utils';
 
-import { Text } from '../Text';
+import { MAX_FONT_SCALE, Text } from '../Text';
+import { estimateTextWidth } from '../textWidth';
 import { FieldLayout } from './FieldLayout';
 import type { FieldProps } from './fieldProps';
-import { Input, type InputProps } from './Input';
+import { Input, INPUT_FONT_SIZE, type InputProps } from './Input';
 import { useNumericText } from './useNumericText';
 
 type MoneyFieldProps<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   Pick<InputProps, 'autoFocus' | 'returnKeyType' | 'onSubmitEditing' | 'className'>;
+
+const COMPACT_MIN_WIDTH = 96;
+const COMPACT_PADDING = 28;
+
+function getCompactWidth(text: string, fontScale: number): number {
+  const textWidth = estimateTextWidth(text, INPUT_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE));
+  return Math.max(COMPACT_MIN_WIDTH, textWidth + COMPACT_PADDING);
+}
 
 /**
  * Edits an amount in minor units. The form value is null for empty text and `NaN` for text that is
@@ -23,12 +33,14 @@ export function MoneyField<Values extends FieldValues, Output>(
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const { currencySymbol, formatMoneyInput, parseMoney } = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const { text, changeText, normalizeText } = useNumericText({
     value: value ?? null,
     onChange,
     parseText: (typedText) => (typedText.trim() === '' ? null : (parseMoney(typedText) ?? NaN)),
     formatValue: formatMoneyInput,
   });
+  const placeholder = formatMoneyInput(0);
   const formatError = Number.isNaN(value)
     ? `Enter an amount like ${formatMoneyInput(1250)}`
     : undefined;
@@ -43,7 +55,12 @@ export function MoneyField<Values extends FieldValues, Output>(
         accessibilityHint={formatError ?? fieldState.error?.message ?? hint}
         keyboardType="decimal-pad"
         selectTextOnFocus
-        placeholder={formatMoneyInput(0)}
+        width={
+          props.compact
+            ? getCompactWidth(currencySymbol + (text || placeholder), fontScale)
+            : undefined
+        }
+        placeholder={placeholder}
         value={text}
         onChangeText={changeText}
         onBlur={() => {

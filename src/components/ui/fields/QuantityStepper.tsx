@@ -65,32 +65,31 @@ export function QuantityInput(props: QuantityInputProps): ReactElement {
   }
 
   return (
-    <View style={{ width: 2 * sizes.touchTarget + textWidth }}>
-      <Input
-        {...inputProps}
-        compact
-        disabled={disabled}
-        accessibilityLabel={label}
-        keyboardType="number-pad"
-        returnKeyType="done"
-        selectTextOnFocus
-        maxLength={String(maximum).length + 1}
-        value={text}
-        onChangeText={(typedText) => {
-          const digits = normalizeDigits(typedText);
-          if (/^\d*$/.test(digits)) changeText(digits);
-        }}
-        onBlur={normalizeText}
-        leading={renderStepButton(-1)}
-        trailing={renderStepButton(1)}
-        style={{
-          paddingLeft: 0,
-          paddingRight: 0,
-          textAlign: 'center',
-          fontFamily: fontFamilies.semibold,
-        }}
-      />
-    </View>
+    <Input
+      {...inputProps}
+      width={2 * sizes.touchTarget + textWidth}
+      compact
+      disabled={disabled}
+      accessibilityLabel={label}
+      keyboardType="number-pad"
+      returnKeyType="done"
+      selectTextOnFocus
+      maxLength={String(maximum).length + 1}
+      value={text}
+      onChangeText={(typedText) => {
+        const digits = normalizeDigits(typedText);
+        if (/^\d*$/.test(digits)) changeText(digits);
+      }}
+      onBlur={normalizeText}
+      leading={renderStepButton(-1)}
+      trailing={renderStepButton(1)}
+      style={{
+        paddingLeft: 0,
+        paddingRight: 0,
+        textAlign: 'center',
+        fontFamily: fontFamilies.semibold,
+      }}
+    />
   );
 }
 

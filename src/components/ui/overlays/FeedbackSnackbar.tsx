@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radii, spacing } from '@/theme';
 
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { WindowOverlay } from './WindowOverlay';
 
@@ -41,9 +42,7 @@ export function FeedbackSnackbar({
         visible
         duration={durationMs}
         onDismiss={onDismiss}
-        icon="close"
-        iconAccessibilityLabel="Dismiss message"
-        onIconPress={message.kind === 'error' ? onDismiss : undefined}
+
         wrapperStyle={{ paddingBottom: Math.max(bottomOffset, insets.bottom) + keyboardHeight }}
         style={{ borderRadius: radii.control, marginHorizontal: spacing.gutter }}
       >
@@ -52,6 +51,16 @@ export function FeedbackSnackbar({
           <Text variant="label" tone="onPrimary" className="flex-1">
             {message.text}
           </Text>
+          {message.kind === 'error' && (
+            <View className="-my-3 -mr-3">
+              <IconButton
+                icon="close"
+                tone="onPrimary"
+                accessibilityLabel="Dismiss message"
+                onPress={onDismiss}
+              />
+            </View>
+          )}
         </View>
       </Snackbar>
     </WindowOverlay>

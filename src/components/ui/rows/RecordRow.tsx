@@ -9,6 +9,7 @@ import { Badge, type BadgeProps } from '../Badge';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
+import { MetadataText } from '../MetadataText';
 import { Money } from '../Money';
 import { SplitLine } from '../SplitLine';
 import { Text } from '../Text';
@@ -55,7 +56,7 @@ export function RecordRow(props: RecordRowProps): ReactElement {
   return (
     <Card onPress={onPress} accessibilityLabel={accessibilityLabel ?? defaultLabel}>
       <View className="flex-row items-center gap-3 px-3.5 py-3">
-        {!isLargeText && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
+        {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
         <View className="min-h-[46px] flex-1 justify-center gap-[3px]">
           <SplitLine trailing={titleTrailing ?? (badge && <Badge {...badge} />)}>
             <Text variant="title" numberOfLines={2}>
@@ -65,11 +66,7 @@ export function RecordRow(props: RecordRowProps): ReactElement {
           <SplitLine
             trailing={metadataTrailing ?? (hasAmount && <Money amount={amount} variant="title" />)}
           >
-            {metadata ? (
-              <Text variant="metadata" tone="muted" numberOfLines={3}>
-                {metadata}
-              </Text>
-            ) : null}
+            <MetadataText numberOfLines={3}>{metadata}</MetadataText>
           </SplitLine>
           {footer}
         </View>

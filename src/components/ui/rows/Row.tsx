@@ -33,7 +33,7 @@ export function Row({
         onPress && { role: 'button', accessibilityLabel: label, disabled, onPress: () => onPress() }
       }
     >
-      <RowContent {...content} />
+      <RowContent titleLineCount={controls ? 3 : undefined} {...content} />
       {hasChevron && <Icon name="chevron-forward" size={16} tone="muted" />}
     </RowFrame>
   );

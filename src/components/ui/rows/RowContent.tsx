@@ -6,12 +6,15 @@ import type { ContentTone, Tone } from '@/theme';
 
 import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
+import { MetadataText } from '../MetadataText';
 import { SplitLine } from '../SplitLine';
 import { Text } from '../Text';
 
 export interface RowContentProps {
   title: string;
   titleTone?: ContentTone;
+  /** Truncates the title. Unlimited by default. */
+  titleLineCount?: number;
   subtitle?: ReactNode;
   icon?: IconName;
   /** The icon tile's tone. */
@@ -23,21 +26,17 @@ export interface RowContentProps {
 }
 
 export function RowContent(props: RowContentProps): ReactElement {
-  const { title, titleTone, subtitle, icon, tone, leading, trailing } = props;
+  const { title, titleTone, titleLineCount, subtitle, icon, tone, leading, trailing } = props;
   const isLargeText = useIsLargeText();
   return (
     <>
-      {!isLargeText && (leading ?? (icon && <IconTile icon={icon} tone={tone} />))}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View className="flex-1">
         <SplitLine trailing={trailing}>
-          <Text weight="medium" tone={titleTone}>
+          <Text weight="medium" tone={titleTone} numberOfLines={titleLineCount}>
             {title}
           </Text>
-          {subtitle ? (
-            <Text variant="metadata" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
+          <MetadataText>{subtitle}</MetadataText>
         </SplitLine>
       </View>
     </>

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View, type PressableProps } from 'react-native';
 
-import { CardDivider } from '../Card';
+import { useIsLargeText } from '@/hooks';
 
-const CONTENT_CLASS_NAME = 'min-h-12 flex-1 flex-row items-center gap-3 px-3.5 py-[11px]';
+import { CardDivider } from '../Card';
 
 interface RowFrameProps {
   children: ReactNode;
@@ -14,19 +14,22 @@ interface RowFrameProps {
 }
 
 export function RowFrame({ children, pressableProps, controls }: RowFrameProps): ReactElement {
+  // `controls` move to a second line when they would leave the content less than its basis.
+  const basisClassName = useIsLargeText() ? 'basis-64' : 'basis-40';
+  const contentClassName = `min-h-12 shrink grow flex-row items-center gap-3 px-3.5 py-[11px] ${basisClassName}`;
   const opacityClassName = pressableProps?.disabled ? 'opacity-60' : 'opacity-100';
   return (
-    <View className="flex-row">
+    <View className="flex-row flex-wrap justify-end">
       <CardDivider />
       {pressableProps ? (
         <Pressable
-          className={`${CONTENT_CLASS_NAME} ${opacityClassName} active:bg-surface-muted`}
+          className={`${contentClassName} ${opacityClassName} active:bg-surface-muted`}
           {...pressableProps}
         >
           {children}
         </Pressable>
       ) : (
-        <View className={CONTENT_CLASS_NAME}>{children}</View>
+        <View className={contentClassName}>{children}</View>
       )}
       {controls ? (
         <View className="flex-row items-center gap-1.5 py-2 pr-3">{controls}</View>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, CardSection } from '../Card';
-import { Skeleton, SkeletonBlock } from './Skeleton';
+import { Skeleton, SkeletonBlock, type SkeletonProps } from './Skeleton';
 
 function RowPlaceholder(): ReactElement {
   return (
@@ -17,9 +17,12 @@ function RowPlaceholder(): ReactElement {
   );
 }
 
-export function ListSkeleton({ rowCount = 7 }: { rowCount?: number }): ReactElement {
+export function ListSkeleton({
+  rowCount = 7,
+  hasSpinner,
+}: SkeletonProps & { rowCount?: number }): ReactElement {
   return (
-    <Skeleton>
+    <Skeleton hasSpinner={hasSpinner}>
       <View className="gap-2">
         {Array.from({ length: rowCount }, (_, index) => (
           <Card key={index}>
@@ -53,9 +56,12 @@ export function DetailSkeleton(): ReactElement {
 }
 
 /** Has the size of a SummaryCard with captions, so the layout stays still when the data arrives. */
-export function SummarySkeleton({ tileCount = 4 }: { tileCount?: number }): ReactElement {
+export function SummarySkeleton({
+  tileCount = 4,
+  hasSpinner,
+}: SkeletonProps & { tileCount?: number }): ReactElement {
   return (
-    <Skeleton>
+    <Skeleton hasSpinner={hasSpinner}>
       <View className="flex-row flex-wrap gap-2 rounded-card bg-primary p-2">
         {Array.from({ length: tileCount }, (_, index) => (
           <View

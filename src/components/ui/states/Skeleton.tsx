@@ -20,8 +20,16 @@ export function SkeletonBlock({ className }: { className: string }): ReactElemen
   return <View className={`rounded-control bg-border ${className}`} />;
 }
 
+export interface SkeletonProps {
+  /** Pass false for all but one skeleton of a screen. */
+  hasSpinner?: boolean;
+}
+
 /** Pulses its placeholder `children`, and adds a spinner once loading is slow. */
-export function Skeleton({ children }: PropsWithChildren): ReactElement {
+export function Skeleton({
+  children,
+  hasSpinner = true,
+}: PropsWithChildren<SkeletonProps>): ReactElement {
   const [isSlow, setIsSlow] = useState(false);
   const isMotionReduced = useReducedMotion();
   const opacity = useSharedValue(1);
@@ -40,7 +48,7 @@ export function Skeleton({ children }: PropsWithChildren): ReactElement {
   return (
     <View accessible role="progressbar" accessibilityLabel="Loading" aria-busy>
       <Animated.View style={pulseStyle}>{children}</Animated.View>
-      {isSlow && (
+      {isSlow && hasSpinner && (
         <View
           className="absolute top-8 self-center rounded-full bg-surface p-2.5"
           style={shadows.card}

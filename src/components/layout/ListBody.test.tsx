@@ -1,0 +1,52 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { renderComponent } from '@tests/support/renderComponent';
+import { pressControl } from '@tests/support/userActions';
+
+import { Text } from '../ui';
+import { ListBody } from './ListBody';
+import type { Paging } from './PagingFooter';
+
+async function renderList(items: string[], pagingState: Partial<Paging> = {}) {
+  const paging = {
+    hasNextPage: false,
+    isFetchingNextPage: false,
+    isFetchNextPageError: false,
+    fetchNextPage: jest.fn(),
+    ...pagingState,
+  };
+  await renderComponent(
+    <ListBody
+      items={items}
+      getKey={(item) => item}
+      renderItem={(item) => <Text>{item}</Text>}
+      emptyState={<Text>No orders yet</Text>}
+      paging={paging}
+    />,
+  );
+  return paging;
+}
+
+test('an empty list shows its empty state', async () => {
+  await renderList([]);
+
+  expect(screen.getByText('No orders yet')).toBeOnTheScreen();
+});
+
+test('the next page is fetched when the last row is visible', async () => {
+  const { fetchNextPage } = await renderList(['SO-1'], { hasNextPage: true });
+
+  await waitFor(() => expect(fetchNextPage).toHaveBeenCalledTimes(1));
+});
+
+test('a failed page is fetched again only by Retry', async () => {
+  const { fetchNextPage } = await renderList(['SO-1'], {
+    hasNextPage: true,
+    isFetchNextPageError: true,
+  });
+  expect(fetchNextPage).not.toHaveBeenCalled();
+
+  await pressControl('Retry');
+
+  expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
