@@ -1,5 +1,6 @@
 import type { Services } from '@/services';
 import { nativeFilePicker } from '@/services/filePicker';
+import { serverSignInService } from '@/services/signInService';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserImageCompressor } from './imageCompressor';
@@ -10,6 +11,7 @@ import { browserUploader } from './uploader';
 
 export const browserServices: Services = {
   urlScheme: 'http',
+  signInService: serverSignInService,
   tokenStorage: browserTokenStorage,
   networkStatus: browserNetworkStatus,
   DatePicker: BrowserDatePicker,

@@ -5,6 +5,7 @@ import type { ImageCompressor } from './imageCompressor';
 import type { DatePickerProps } from './NativeDatePicker';
 import type { NetworkStatus } from './networkStatus';
 import type { Sharing } from './sharing';
+import type { SignInService } from './signInService';
 import type { TokenStorage } from './tokenStorage';
 import type { Uploader } from './uploader';
 
@@ -12,6 +13,7 @@ import type { Uploader } from './uploader';
 export interface Services {
   /** The scheme of the server URL that is derived from a store address. */
   urlScheme: 'https' | 'http';
+  signInService: SignInService;
   tokenStorage: TokenStorage;
   networkStatus: NetworkStatus;
   DatePicker: ComponentType<DatePickerProps>;

@@ -6,5 +6,6 @@ export type { LocalFile, LocalPhoto } from './localFile';
 export type { NetworkStatus } from './networkStatus';
 export { ServicesProvider, useServices, type Services } from './ServicesProvider';
 export type { Sharing } from './sharing';
+export type { SignInService } from './signInService';
 export type { TokenStorage } from './tokenStorage';
 export type { Uploader, UploadRequest, UploadResponse } from './uploader';

@@ -4,11 +4,13 @@ import { NativeDatePicker } from './NativeDatePicker';
 import { createNetworkStatus } from './networkStatus';
 import type { Services } from './ServicesProvider';
 import { nativeSharing } from './sharing';
+import { serverSignInService } from './signInService';
 import { secureTokenStorage } from './tokenStorage';
 import { nativeUploader } from './uploader';
 
 export const nativeServices: Services = {
   urlScheme: 'https',
+  signInService: serverSignInService,
   tokenStorage: secureTokenStorage,
   networkStatus: createNetworkStatus(),
   DatePicker: NativeDatePicker,

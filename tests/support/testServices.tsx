@@ -11,6 +11,7 @@ import type {
   Sharing,
   TokenStorage,
 } from '@/services';
+import { serverSignInService } from '@/services/signInService';
 import { createBlobUploader } from '@dev/stand-ins/blobUploader';
 
 function createMemoryTokenStorage(): TokenStorage {
@@ -49,6 +50,7 @@ function TextDatePicker({ value, onConfirm }: DatePickerProps) {
 export function createTestServices() {
   return {
     urlScheme: 'http',
+    signInService: serverSignInService,
     tokenStorage: createMemoryTokenStorage(),
     networkStatus: createSwitchableNetworkStatus(),
     DatePicker: TextDatePicker,

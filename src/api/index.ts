@@ -1,0 +1,25 @@
+export { getAccessToken, handleUnauthorized } from './accessToken';
+export { applyFieldErrors, type FieldErrorTarget } from './applyFieldErrors';
+export { initializeApi } from './client';
+export { describeApiError, describeError, type ErrorMessages } from './describeError';
+export {
+  createApiError,
+  isConnectionError,
+  parseErrorResponse,
+  RequestError,
+  toApiError,
+  type ApiError,
+  type ErrorDetails,
+} from './errors';
+export { useApiMutation } from './hooks/useApiMutation';
+export { useClientId } from './hooks/useClientId';
+export { useErrorFeedback, type ErrorFeedbackOptions } from './hooks/useErrorFeedback';
+export { useIsLaunchComplete } from './hooks/useIsLaunchComplete';
+export { useIsOnline, useOfflineReason } from './hooks/useIsOnline';
+export { usePagedList, type PagedList, type QueryState } from './hooks/usePagedList';
+export { invalidateServerData } from './queryClient';
+export { QueryProvider } from './QueryProvider';
+export { refreshQueries } from './refreshQueries';
+export type { Session } from './sessionStorage';
+export { getSession, subscribeToSignOut } from './sessionStore';
+export { getCacheKey, logStorageError, parseStoredJson } from './storage';

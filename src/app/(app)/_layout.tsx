@@ -1,0 +1,47 @@
+import { Stack, type NativeStackNavigationOptions } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useIsLaunchComplete } from '@/api';
+import { SessionProvider, useProfileSync } from '@/features/auth';
+import { CrashScreen, useHideSplash } from '@/features/navigation';
+import { useOfflineSync } from '@/features/offline';
+
+// The anchor puts the tabs beneath a screen that a link or notification opens from a cold start.
+export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };
+
+const EDITOR_OR_PICKER_ROUTE = /^pick-|\/(new|edit|assign)$/;
+
+// These are not native modals, because a detail opened from one would appear behind it on iOS.
+function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
+  return {
+    headerShown: false,
+    animation: EDITOR_OR_PICKER_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
+  };
+}
+
+/** Runs while signed in, from the moment that the first screen has loaded. */
+function BackgroundWork(): null {
+  useProfileSync();
+  useOfflineSync();
+  return null;
+}
+
+function SignedInStack(): ReactElement {
+  const isLaunchComplete = useIsLaunchComplete();
+  useHideSplash();
+
+  return (
+    <>
+      <Stack screenOptions={getScreenOptions} />
+      {isLaunchComplete && <BackgroundWork />}
+    </>
+  );
+}
+
+export default function SignedInLayout(): ReactElement {
+  return (
+    <SessionProvider>
+      <SignedInStack />
+    </SessionProvider>
+  );
+}

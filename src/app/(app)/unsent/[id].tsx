@@ -1,0 +1,1 @@
+export { UnsentEntryScreen as default } from '@/features/unsent';

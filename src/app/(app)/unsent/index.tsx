@@ -1,0 +1,1 @@
+export { UnsentListScreen as default } from '@/features/unsent';

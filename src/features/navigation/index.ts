@@ -1,0 +1,11 @@
+export { ConnectionBanner } from './components/ConnectionBanner';
+export { DetailScreen, EditorScreen } from './components/DetailScreen';
+export { ForbiddenState } from './components/ForbiddenState';
+export { MainTabBar, TABS } from './components/MainTabBar';
+export { PagedListBody } from './components/PagedListBody';
+export { QueryContent } from './components/QueryContent';
+export { TabScreen } from './components/TabScreen';
+export { useHideSplash } from './hooks/useHideSplash';
+export { navigateBack } from './navigateBack';
+export { CrashScreen, RootCrashScreen } from './screens/CrashScreen';
+export { NotFoundScreen } from './screens/NotFoundScreen';

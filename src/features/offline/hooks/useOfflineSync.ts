@@ -1,0 +1,35 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useIsOnline } from '@/api';
+
+import { useOfflineRuntime } from '../offlineRuntime';
+
+const SYNC_CHECK_INTERVAL_MS = 60_000;
+
+/** Replays the queue and updates the catalog on mount, reconnect and return to the foreground. */
+export function useOfflineSync(): void {
+  const { sender, catalog } = useOfflineRuntime();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    void catalog.loadCatalog();
+  }, [catalog]);
+
+  useEffect(() => {
+    if (!isOnline) return undefined;
+
+    function startSync(): void {
+      if (!focusManager.isFocused()) return;
+      void sender.replayEntries().then(() => catalog.syncCatalog());
+    }
+
+    startSync();
+    const timer = setInterval(startSync, SYNC_CHECK_INTERVAL_MS);
+    const unsubscribe = focusManager.subscribe(startSync);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [isOnline, sender, catalog]);
+}

@@ -1,0 +1,95 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router, useNavigation } from 'expo-router';
+import type { FieldValues } from 'react-hook-form';
+
+import { applyFieldErrors, invalidateServerData, useClientId, type FieldErrorTarget } from '@/api';
+import { waitAtMost } from '@/api/waitAtMost';
+import { useFeedback } from '@/components/ui';
+import { useFormatters } from '@/utils';
+
+import { describeQueueError, describeRejection, KIND_LABELS } from '../describeEntry';
+import { getEntryHref, getRecordHref } from '../entryRoutes';
+import { useOfflineRuntime } from '../offlineRuntime';
+import type { DraftOf, EntryKind, QueueEntryOf, RecordsByKind } from '../queue/queueEntry';
+import { getSentRecord } from '../queue/sentEntries';
+import { useEditedEntry } from './useEditedEntry';
+
+// The entry is already stored, so on a weak connection the user need not wait for the timeout.
+const FOREGROUND_WAIT_MS = 8_000;
+const PENDING_MESSAGE_SUFFIX = ' on this phone. It will sync by itself.';
+
+export interface SavedDraft<Kind extends EntryKind> {
+  id: string;
+  /** The server's record; undefined while the entry is pending. */
+  record: RecordsByKind[Kind] | undefined;
+  /** Opens the record or its pending view. After editing an entry, it goes back instead. */
+  leaveEditor: () => void;
+}
+
+interface QueuedCreate<Kind extends EntryKind> {
+  /** The entry with `entryId` as it was on mount, for the form's default values. */
+  editedEntry: QueueEntryOf<Kind> | undefined;
+  /** Shows its own feedback. Resolves to null after a failure, when the form must stay open. */
+  saveDraft: <Values extends FieldValues>(
+    draft: DraftOf<Kind>,
+    form?: FieldErrorTarget<Values>,
+  ) => Promise<SavedDraft<Kind> | null>;
+}
+
+/**
+ * Creates one order, quote or customer through the offline queue, or edits an unsent one.
+ * All saves of one mounted form share an id, so they create at most one record.
+ */
+export function useQueuedCreate<Kind extends EntryKind>(
+  kind: Kind,
+  entryId?: string,
+): QueuedCreate<Kind> {
+  const { queue, sender } = useOfflineRuntime();
+  const queryClient = useQueryClient();
+  const formatters = useFormatters();
+  const { showError, showSuccess } = useFeedback();
+  const { clientId } = useClientId();
+  const { editedEntry, releaseHold } = useEditedEntry(kind, entryId);
+  const navigation = useNavigation();
+  const id = entryId ?? clientId;
+
+  function leaveEditor(isSent: boolean): void {
+    // The user may have left, or been signed out, while the save was waiting for the server.
+    if (!navigation.isFocused()) return;
+    if (editedEntry && router.canGoBack()) router.back();
+    else router.replace(isSent ? getRecordHref(kind, id) : getEntryHref(id));
+  }
+
+  async function saveDraft<Values extends FieldValues>(
+    draft: DraftOf<Kind>,
+    form?: FieldErrorTarget<Values>,
+  ): Promise<SavedDraft<Kind> | null> {
+    await queue.saveDraft(id, draft);
+    releaseHold();
+    await waitAtMost(sender.replayEntries(), FOREGROUND_WAIT_MS);
+
+    const entry = queue.findEntry(id);
+    const reason = entry && describeRejection(entry, formatters);
+    if (entry?.error && reason) {
+      // An open form still has these values, so a new entry would only be a second copy.
+      if (!editedEntry && navigation.isFocused()) await queue.discardEntry(id);
+      const isFieldError = form !== undefined && entry.error.code === 'invalid_input';
+      if (!isFieldError || !applyFieldErrors(form, entry.error, () => reason)) showError(reason);
+      void invalidateServerData(queryClient);
+      return null;
+    }
+
+    const record = getSentRecord(queryClient, kind, id);
+    showSuccess(`${KIND_LABELS[kind]} saved${record ? '' : PENDING_MESSAGE_SUFFIX}`);
+    return { id, record, leaveEditor: () => leaveEditor(record !== undefined) };
+  }
+
+  return {
+    editedEntry,
+    saveDraft: (draft, form) =>
+      saveDraft(draft, form).catch((error: unknown) => {
+        showError(describeQueueError(error, kind));
+        return null;
+      }),
+  };
+}

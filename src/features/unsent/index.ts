@@ -1,0 +1,2 @@
+export { UnsentEntryScreen } from './screens/UnsentEntryScreen';
+export { UnsentListScreen } from './screens/UnsentListScreen';

@@ -1,0 +1,38 @@
+import type { CatalogCustomer, CatalogProduct } from '@/api/generated';
+import type { DraftOf } from '@/features/offline';
+
+export function buildCustomerDraft(name = 'Kestrel Roofing'): DraftOf<'customer'> {
+  return {
+    kind: 'customer',
+    input: { name, email: 'orders@kestrel.example' },
+    preview: { companyName: null },
+  };
+}
+
+/** One item at 10.00, with the 10% tax of a default test store. */
+export function buildOrderDraft(
+  customer: Pick<CatalogCustomer, 'id' | 'name'>,
+  product: Pick<CatalogProduct, 'id' | 'name' | 'sku'>,
+): DraftOf<'order'> {
+  const { id, name } = customer;
+  return {
+    kind: 'order',
+    input: { customerId: id, lines: [{ productId: product.id, quantity: 1, unitPrice: 1000 }] },
+    preview: {
+      customer: { id, name, email: null, phone: null, companyName: null, taxExempt: false },
+      lines: [{ name: product.name, sku: product.sku }],
+      subtotal: 1000,
+      tax: 100,
+      total: 1100,
+    },
+  };
+}
+
+export function buildQuoteDraft(
+  customer: Pick<CatalogCustomer, 'id' | 'name'>,
+  product: Pick<CatalogProduct, 'id' | 'name' | 'sku'>,
+  expiresAt = '2099-01-01',
+): DraftOf<'quote'> {
+  const { input, preview } = buildOrderDraft(customer, product);
+  return { kind: 'quote', input: { ...input, expiresAt }, preview };
+}
