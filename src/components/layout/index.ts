@@ -8,5 +8,6 @@ export { PagingFooter, type Paging } from './PagingFooter';
 export { Screen } from './Screen';
 export { ScrollBody } from './ScrollBody';
 export { TabBar, type TabBarItem } from './TabBar';
+export { Toolbar } from './Toolbar';
 export { UiProvider } from './UiProvider';
 export { useDiscardConfirmation } from './useDiscardConfirmation';

@@ -33,7 +33,7 @@ export function FieldError<Values extends FieldValues, Output>({
     if (viewRef.current) reportErrorView?.(viewRef.current);
   }, [submitCount, reportErrorView]);
 
-  const error = get(errors, name) as FormFieldError | undefined;
+  const error: FormFieldError | undefined = get(errors, name);
   const validationMessage = error?.message ?? error?.root?.message;
   if (!validationMessage) return null;
   return (
