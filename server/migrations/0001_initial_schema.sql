@@ -3,6 +3,7 @@ CREATE TYPE "public"."notification_type" AS ENUM('new_order', 'failed_payment', 
 CREATE TYPE "public"."order_event_type" AS ENUM('created', 'edited', 'status_changed', 'note', 'payment_failed');--> statement-breakpoint
 CREATE TYPE "public"."order_source" AS ENUM('app', 'storefront', 'import');--> statement-breakpoint
 CREATE TYPE "public"."order_status" AS ENUM('pending', 'processing', 'on_hold', 'completed', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."quote_event_type" AS ENUM('created', 'edited', 'sent', 'accepted', 'converted', 'expired', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."quote_status" AS ENUM('in_progress', 'sent', 'accepted', 'converted', 'expired', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."period" AS ENUM('day', 'week', 'month', 'quarter', 'year', 'all');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('owner', 'finance', 'staff');--> statement-breakpoint
@@ -237,6 +238,17 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_price" CHECK ("products"."price" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "quote_events" (
+	"store_id" uuid NOT NULL,
+	"quote_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "quote_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"type" "quote_event_type" NOT NULL,
+	"author_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "quote_events_store_id_quote_id_sequence_pk" PRIMARY KEY("store_id","quote_id","sequence")
+);
+--> statement-breakpoint
 CREATE TABLE "quote_lines" (
 	"store_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -250,6 +262,14 @@ CREATE TABLE "quote_lines" (
 	"quote_id" uuid NOT NULL,
 	CONSTRAINT "quote_lines_store_id_quote_id_position_pk" PRIMARY KEY("store_id","quote_id","position"),
 	CONSTRAINT "quote_lines_total" CHECK ("quote_lines"."quantity" > 0 and "quote_lines"."unit_price" >= 0 and "quote_lines"."line_total" = "quote_lines"."quantity" * "quote_lines"."unit_price")
+);
+--> statement-breakpoint
+CREATE TABLE "quote_status_totals" (
+	"store_id" uuid NOT NULL,
+	"status" "quote_status" NOT NULL,
+	"count" integer NOT NULL,
+	"total" bigint NOT NULL,
+	CONSTRAINT "quote_status_totals_store_id_status_pk" PRIMARY KEY("store_id","status")
 );
 --> statement-breakpoint
 CREATE TABLE "quotes" (
@@ -273,6 +293,7 @@ CREATE TABLE "quotes" (
 	"status" "quote_status" NOT NULL,
 	"expires_at" date NOT NULL,
 	"sent_at" timestamp (3) with time zone,
+	"next_reminder_date" date,
 	CONSTRAINT "quotes_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "quotes_total" CHECK ("quotes"."discount_amount" between 0 and "quotes"."subtotal" and "quotes"."total" = "quotes"."subtotal" - "quotes"."discount_amount" + "quotes"."shipping_amount" + "quotes"."tax")
 );
@@ -408,9 +429,13 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_stores_id_fk" FOREIGN K
 ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_author_id_users_store_id_id_fk" FOREIGN KEY ("store_id","author_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_events" ADD CONSTRAINT "quote_events_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_events" ADD CONSTRAINT "quote_events_store_id_quote_id_quotes_store_id_id_fk" FOREIGN KEY ("store_id","quote_id") REFERENCES "public"."quotes"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_events" ADD CONSTRAINT "quote_events_store_id_author_id_users_store_id_id_fk" FOREIGN KEY ("store_id","author_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quote_lines" ADD CONSTRAINT "quote_lines_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quote_lines" ADD CONSTRAINT "quote_lines_store_id_quote_id_quotes_store_id_id_fk" FOREIGN KEY ("store_id","quote_id") REFERENCES "public"."quotes"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quote_lines" ADD CONSTRAINT "quote_lines_store_id_product_id_products_store_id_id_fk" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_status_totals" ADD CONSTRAINT "quote_status_totals_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_sales" ADD CONSTRAINT "customer_sales_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -448,6 +473,9 @@ CREATE INDEX "payments_by_receipt" ON "payments" USING btree ("store_id","receiv
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("store_id","customer_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_last_use" ON "products" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
 CREATE INDEX "quote_lines_by_product" ON "quote_lines" USING btree ("store_id","product_id");--> statement-breakpoint
+CREATE INDEX "quotes_by_creation" ON "quotes" USING btree ("store_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_by_status" ON "quotes" USING btree ("store_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "quotes_open_by_expiry" ON "quotes" USING btree ("store_id","expires_at","id") WHERE "quotes"."status" in ('in_progress', 'sent', 'accepted');--> statement-breakpoint
 CREATE INDEX "quotes_by_customer" ON "quotes" USING btree ("store_id","customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_by_number" ON "quotes" USING btree ("store_id","number_digits");--> statement-breakpoint
 CREATE INDEX "customer_sales_by_total" ON "customer_sales" USING btree ("store_id","period","period_start","total_sales","customer_id");
