@@ -1,16 +1,11 @@
 // The server of the app's tests and screenshots: a temporary database, a free port, and the routes
 // of test-routes.ts. It prints its addresses as one line of JSON. `--demo` seeds the demo store.
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import cors from 'cors';
-import { readConfiguration } from '../src/configuration.ts';
 import type { Dependencies } from '../src/dependencies.ts';
 import { runProgram, waitForShutdownSignal } from '../src/run-program.ts';
-import { runWithDependencies } from '../src/run-with-dependencies.ts';
 import { startServer } from '../src/start-server.ts';
-import { createTemporaryDatabase } from './databases.ts';
 import { seedDemoStores } from './demo/seed-demo-stores.ts';
+import { runWithTemporaryDependencies } from './temporary-dependencies.ts';
 import { createTestRouter } from './test-routes.ts';
 
 async function serveTests(dependencies: Dependencies): Promise<void> {
@@ -30,18 +25,4 @@ async function serveTests(dependencies: Dependencies): Promise<void> {
   }
 }
 
-await runProgram(async () => {
-  const database = await createTemporaryDatabase();
-  const configuration = readConfiguration({
-    DATABASE_URL: database.url,
-    HOST: '127.0.0.1',
-    PORT: process.env.PORT ?? '0',
-    MEDIA_DIRECTORY: await mkdtemp(path.join(tmpdir(), 'tillside-media-')),
-  });
-  try {
-    await runWithDependencies(configuration, 'error', serveTests);
-  } finally {
-    await database.drop();
-    await rm(configuration.mediaDirectory, { recursive: true });
-  }
-});
+await runProgram(() => runWithTemporaryDependencies(serveTests, process.env.PORT));

@@ -59,7 +59,7 @@ export interface Route extends RouteContract<unknown, unknown, unknown, unknown,
   serve: (exchange: Exchange) => Promise<void>;
 }
 
-const parseJsonBody = promisify(express.json({ limit: '1mb' }));
+const parseJsonBody = promisify<Request, Response>(express.json({ limit: '1mb' }));
 
 const jsonFormat: BodyFormat = {
   contentType: 'application/json',

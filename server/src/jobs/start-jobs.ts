@@ -1,13 +1,9 @@
 import { PgBoss } from 'pg-boss';
 import type { Dependencies } from '../dependencies.ts';
-import type { Job } from './job.ts';
 import { scheduledJobs } from './scheduled-jobs.ts';
 
 /** Schedules jobs. However many processes call this, one of them runs each occurrence. */
-export async function startJobs(
-  dependencies: Dependencies,
-  jobs: Job[] = scheduledJobs,
-): Promise<PgBoss> {
+export async function startJobs(dependencies: Dependencies, jobs = scheduledJobs): Promise<PgBoss> {
   const { configuration, database, clock, logger } = dependencies;
   const scheduler = new PgBoss({ connectionString: configuration.databaseUrl, max: 2 });
   scheduler.on('error', (error) => logger.error({ err: error }, 'Job scheduler failed'));
