@@ -66,7 +66,10 @@ export function toPage<Item extends { id: string }>(
   return { items, nextCursor: Buffer.from(key).toString('base64url') };
 }
 
-function decodeCursor(cursor: string, sortType: KeysetOptions['sortType']): [SortValue, string] {
+export function decodeCursor(
+  cursor: string,
+  sortType: KeysetOptions['sortType'],
+): [SortValue, string] {
   try {
     const key: unknown = JSON.parse(Buffer.from(cursor, 'base64url').toString());
     return z.tuple([SORT_VALUE_SCHEMAS[sortType], idSchema]).parse(key);

@@ -48,11 +48,11 @@ async function applyStatus(
       lines: order.lines,
     });
   }
-  const changes = { status, locationId: getActiveLocationId(order, locations) };
-  await moveStockForStatus(transaction, order, changes);
+  const locationId = getActiveLocationId(order, locations);
+  await moveStockForStatus(transaction, { ...order, locationId }, status);
   await transaction.database
     .update(orders)
-    .set(changes)
+    .set({ status, locationId })
     .where(matchRecord(orders, order.storeId, orderId));
   await recordOrderEvent(transaction, { orderId, type: 'status_changed', status });
 }

@@ -35,16 +35,16 @@ export async function reserveStock(
   return reservedLines;
 }
 
-/** Replaces an order's effect on stock by that of its next status and location. */
+/** Replaces an order's effect on stock by that of its next status. */
 export async function moveStockForStatus(
   transaction: StoreContext,
   state: StockState,
-  next: Pick<StockState, 'status' | 'locationId'>,
+  nextStatus: Order['status'],
 ): Promise<void> {
   await lockStock(transaction, listProductIds(state.lines));
   await moveStock(transaction, [
     ...listMovements(state, -1),
-    ...listMovements({ ...state, ...next }, 1),
+    ...listMovements({ ...state, status: nextStatus }, 1),
   ]);
 }
 
