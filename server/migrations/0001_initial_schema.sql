@@ -1,4 +1,5 @@
 CREATE TYPE "public"."ledger_entry_type" AS ENUM('allocation', 'allocation_reversal', 'payment_refund', 'payment_void', 'order_refund', 'write_off', 'write_off_reversal');--> statement-breakpoint
+CREATE TYPE "public"."media_kind" AS ENUM('image', 'file');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('new_order', 'failed_payment', 'quote_expiring', 'new_chat_message', 'low_stock');--> statement-breakpoint
 CREATE TYPE "public"."order_event_type" AS ENUM('created', 'edited', 'status_changed', 'note', 'payment_failed');--> statement-breakpoint
 CREATE TYPE "public"."order_source" AS ENUM('app', 'storefront', 'import');--> statement-breakpoint
@@ -22,6 +23,42 @@ CREATE TABLE "sessions" (
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "sessions_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "sessions_refresh_token" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"last_sequence" bigint NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "conversations_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"user_id" uuid,
+	"text" text,
+	"quote" jsonb,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "messages_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "messages_sequence" UNIQUE("store_id","conversation_id","sequence")
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "unread_messages" (
+	"store_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"sequence" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "unread_messages_store_id_user_id_conversation_id_sequence_pk" PRIMARY KEY("store_id","user_id","conversation_id","sequence")
 );
 --> statement-breakpoint
 CREATE TABLE "companies" (
@@ -124,6 +161,22 @@ CREATE TABLE "locations" (
 	"active" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "locations_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid,
+	"customer_id" uuid,
+	"message_id" uuid,
+	"position" integer,
+	"kind" "media_kind" NOT NULL,
+	"name" text NOT NULL,
+	"bytes" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "notification_preferences" (
@@ -395,6 +448,13 @@ ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_store_id_stores_id_fk"
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_store_id_session_id_sessions_store_id_id_fk" FOREIGN KEY ("store_id","session_id") REFERENCES "public"."sessions"("store_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_store_id_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_store_id_conversation_id_conversations_store_id_id_fk" FOREIGN KEY ("store_id","conversation_id") REFERENCES "public"."conversations"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_messages" ADD CONSTRAINT "unread_messages_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unread_messages" ADD CONSTRAINT "unread_messages_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "companies" ADD CONSTRAINT "companies_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_company_id_companies_store_id_id_fk" FOREIGN KEY ("store_id","company_id") REFERENCES "public"."companies"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -411,6 +471,10 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_invoice_id_
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_reversed_entry_id_ledger_entries_store_id_id_fk" FOREIGN KEY ("store_id","reversed_entry_id") REFERENCES "public"."ledger_entries"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_store_id_author_id_users_store_id_id_fk" FOREIGN KEY ("store_id","author_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "locations" ADD CONSTRAINT "locations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_store_id_message_id_messages_store_id_id_fk" FOREIGN KEY ("store_id","message_id") REFERENCES "public"."messages"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_store_id_user_id_users_store_id_id_fk" FOREIGN KEY ("store_id","user_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -446,6 +510,7 @@ ALTER TABLE "default_store" ADD CONSTRAINT "default_store_store_id_stores_id_fk"
 ALTER TABLE "users" ADD CONSTRAINT "users_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_by_session" ON "access_tokens" USING btree ("store_id","session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("store_id","user_id");--> statement-breakpoint
+CREATE INDEX "conversations_by_last_message" ON "conversations" USING btree ("store_id","last_message_at","id");--> statement-breakpoint
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("store_id","email");--> statement-breakpoint
 CREATE INDEX "customers_by_company" ON "customers" USING btree ("store_id","company_id");--> statement-breakpoint
 CREATE INDEX "customers_by_last_use" ON "customers" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
@@ -458,6 +523,9 @@ CREATE INDEX "invoices_payment_failed" ON "invoices" USING btree ("store_id","cr
 CREATE INDEX "ledger_entries_by_payment" ON "ledger_entries" USING btree ("store_id","payment_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_invoice" ON "ledger_entries" USING btree ("store_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_reversals" ON "ledger_entries" USING btree ("store_id","reversed_entry_id") WHERE "ledger_entries"."reversed_entry_id" is not null;--> statement-breakpoint
+CREATE INDEX "media_by_message" ON "media" USING btree ("store_id","message_id");--> statement-breakpoint
+CREATE INDEX "media_by_customer" ON "media" USING btree ("store_id","customer_id");--> statement-breakpoint
+CREATE INDEX "media_unsent" ON "media" USING btree ("created_at") WHERE "media"."message_id" is null;--> statement-breakpoint
 CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("store_id","user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("store_id","user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "order_lines_by_product" ON "order_lines" USING btree ("store_id","product_id");--> statement-breakpoint

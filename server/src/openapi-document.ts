@@ -1,5 +1,6 @@
 import { createDocument } from 'zod-openapi';
 import { describeRoutes } from './http/openapi-paths.ts';
+import { messageStateSchema, newMessageSchema } from './modules/chat/schemas.ts';
 import { routes } from './routes.ts';
 
 export function createOpenApiDocument(): ReturnType<typeof createDocument> {
@@ -12,6 +13,8 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
         'Money is integer minor units. Instants are ISO 8601 UTC. Dates are YYYY-MM-DD in the store timezone.',
     },
     components: {
+      // Socket payloads that no route refers to.
+      schemas: { NewMessage: newMessageSchema, MessageState: messageStateSchema },
       securitySchemes: {
         accessToken: { type: 'http', scheme: 'bearer', description: 'From POST /auth/login.' },
         storefrontKey: {

@@ -4,10 +4,11 @@ import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { createApp } from './create-app.ts';
 import type { Dependencies } from './dependencies.ts';
+import { startRealtime } from './realtime/start-realtime.ts';
 
 export interface RunningServer {
   port: number;
-  /** Stops accepting connections, and waits for the requests in progress. */
+  /** Stops accepting connections, disconnects the sockets, and waits for the requests in progress. */
   stop: () => Promise<void>;
 }
 
@@ -17,12 +18,12 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { port, host } = dependencies.configuration;
   const httpServer = createServer(createApp(dependencies, middleware));
-  await once(httpServer.listen(port, host), 'listening');
-
-  return {
-    port: (httpServer.address() as AddressInfo).port,
-    stop: async () => {
-      await once(httpServer.close(), 'close');
-    },
-  };
+  const stop = await startRealtime(httpServer, dependencies);
+  try {
+    await once(httpServer.listen(port, host), 'listening');
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  return { port: (httpServer.address() as AddressInfo).port, stop };
 }

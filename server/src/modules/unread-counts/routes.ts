@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { anyRoleAccess } from '../../http/access.ts';
 import { countSchema } from '../../http/fields.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
+import { countUnreadMessages } from '../chat/unread-messages.ts';
 import { countUnreadNotifications } from '../notifications/count-unread-notifications.ts';
 
 export const unreadCountRoutes: Route[] = [
@@ -14,9 +15,12 @@ export const unreadCountRoutes: Route[] = [
     response: z
       .object({ messages: countSchema, notifications: countSchema })
       .meta({ id: 'UnreadCounts' }),
-    handle: async ({ context }) => ({
-      messages: 0,
-      notifications: await countUnreadNotifications(context),
-    }),
+    handle: async ({ context }) => {
+      const [messages, notifications] = await Promise.all([
+        countUnreadMessages(context),
+        countUnreadNotifications(context),
+      ]);
+      return { messages, notifications };
+    },
   }),
 ];

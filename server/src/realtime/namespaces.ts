@@ -1,0 +1,4 @@
+import type { NamespaceDefinition } from './socket-types.ts';
+import { userNamespace } from './user-namespace.ts';
+
+export const namespaceDefinitions: NamespaceDefinition[] = [userNamespace];
