@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/features/navigation';
-
-export default function OrdersRoute(): ReactElement {
-  return <TabScreen title="Orders" />;
-}
+export { OrdersScreen as default } from '@/features/orders';

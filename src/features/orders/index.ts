@@ -1,0 +1,2 @@
+export { OrderRow } from './components/OrderRow';
+export { OrdersScreen } from './screens/OrdersScreen';

@@ -1,0 +1,1 @@
+export { QuoteRow } from './components/QuoteRow';
