@@ -14,7 +14,15 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
     },
     components: {
       // Socket payloads that no route refers to.
-      schemas: { NewMessage: newMessageSchema, MessageState: messageStateSchema },
+      requestBodies: {
+        MessageSendEvent: { content: { 'application/json': { schema: newMessageSchema } } },
+      },
+      responses: {
+        MessageStateEvent: {
+          description: 'The answer to the socket event `message:send`.',
+          content: { 'application/json': { schema: messageStateSchema } },
+        },
+      },
       securitySchemes: {
         accessToken: { type: 'http', scheme: 'bearer', description: 'From POST /auth/login.' },
         storefrontKey: {

@@ -36,7 +36,6 @@ export const newMessageSchema = z
   })
   .meta({
     id: 'NewMessage',
-    unusedIO: 'input',
     description: 'The payload of the socket event `message:send`.',
   });
 export type NewMessage = z.infer<typeof newMessageSchema>;
