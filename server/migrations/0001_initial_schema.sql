@@ -1,3 +1,5 @@
+CREATE TYPE "public"."integration_kind" AS ENUM('storefront_api', 'site_analytics', 'customer_portal');--> statement-breakpoint
+CREATE TYPE "public"."integration_status" AS ENUM('ok', 'error');--> statement-breakpoint
 CREATE TYPE "public"."ledger_entry_type" AS ENUM('allocation', 'allocation_reversal', 'payment_refund', 'payment_void', 'order_refund', 'write_off', 'write_off_reversal');--> statement-breakpoint
 CREATE TYPE "public"."media_kind" AS ENUM('image', 'file');--> statement-breakpoint
 CREATE TYPE "public"."notification_type" AS ENUM('new_order', 'failed_payment', 'quote_expiring', 'new_chat_message', 'low_stock');--> statement-breakpoint
@@ -96,6 +98,27 @@ CREATE TABLE "request_hashes" (
 	"id" uuid NOT NULL,
 	"payload_hash" text NOT NULL,
 	CONSTRAINT "request_hashes_store_id_record_type_id_pk" PRIMARY KEY("store_id","record_type","id")
+);
+--> statement-breakpoint
+CREATE TABLE "integrations" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" "integration_kind" NOT NULL,
+	"enabled" boolean DEFAULT true NOT NULL,
+	"status" "integration_status" DEFAULT 'ok' NOT NULL,
+	"key_hash" text,
+	"key_suffix" text,
+	"public_key" text,
+	"key_created_at" timestamp (3) with time zone,
+	"last_sync_at" timestamp (3) with time zone,
+	"last_error_at" timestamp (3) with time zone,
+	"last_error_code" text,
+	"last_error_message" text,
+	"last_error_request" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "integrations_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "integrations_key" UNIQUE("key_hash"),
+	CONSTRAINT "integrations_kind" UNIQUE("store_id","kind")
 );
 --> statement-breakpoint
 CREATE TABLE "inventory_levels" (
@@ -459,6 +482,7 @@ ALTER TABLE "companies" ADD CONSTRAINT "companies_store_id_stores_id_fk" FOREIGN
 ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_company_id_companies_store_id_id_fk" FOREIGN KEY ("store_id","company_id") REFERENCES "public"."companies"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_hashes" ADD CONSTRAINT "request_hashes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "integrations" ADD CONSTRAINT "integrations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_product_id_products_store_id_id_fk" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_location_id_locations_store_id_id_fk" FOREIGN KEY ("store_id","location_id") REFERENCES "public"."locations"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -4,6 +4,7 @@ import type { Context } from '../../context.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { createInputError } from '../../http/api-error.ts';
+import { integrations } from '../integrations/tables.ts';
 import { locations } from '../locations/tables.ts';
 import { type User, users } from '../users/tables.ts';
 import type { NewStore } from './schemas.ts';
@@ -11,7 +12,7 @@ import { defaultStore, type Store, stores } from './tables.ts';
 
 const PPM_PER_PERCENT = 10_000;
 
-/** Creates a store with its first location and its owner. */
+/** Creates a store with its first location, its customer portal and its owner. */
 export async function createStore(
   context: Context,
   { taxPercent, ...newStore }: NewStore,
@@ -39,6 +40,9 @@ export async function createStore(
     await database
       .insert(locations)
       .values({ ...ownership, id: randomUUID(), name: 'Main location' });
+    await database
+      .insert(integrations)
+      .values({ ...ownership, id: randomUUID(), kind: 'customer_portal' });
     const owner = await database
       .insert(users)
       .values({ ...newOwner, ...ownership, id: randomUUID(), role: 'owner' })

@@ -1,0 +1,1 @@
+export const STOREFRONT_BASE_PATH = '/storefront/v1';
