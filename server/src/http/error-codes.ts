@@ -32,7 +32,6 @@ export const STATUS_BY_ERROR_CODE = {
   payment_voided: 409,
   payment_refunded: 409,
   invoice_void: 409,
-  already_reversed: 409,
   email_taken: 409,
   last_owner: 409,
   setting_locked: 409,

@@ -24,7 +24,10 @@ function describeOperation(route: Route): ZodOpenApiOperationObject {
     'x-roles': access.roles,
     requestParams: { ...(params && { path: params }), ...(query && { query }) },
     requestBody: body &&
-      bodyFormat && { required: true, content: { [bodyFormat.contentType]: { schema: body } } },
+      bodyFormat && {
+        required: !body.safeParse({}).success,
+        content: { [bodyFormat.contentType]: { schema: body } },
+      },
     responses: {
       [route.status ?? 200]: { description: 'Success', content: describeResult(route) },
       default: {
