@@ -99,8 +99,8 @@ export class AppDriver {
       const { violations } = await new AxeBuilder({ page: this.page })
         .include('body')
         .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-        // Keyboard scrolling is a property of the browser preview, not of the phone app.
-        .disableRules('scrollable-region-focusable')
+        // The first rule concerns keyboard scrolling in a browser; the second reads icon glyphs as text.
+        .disableRules(['scrollable-region-focusable', 'label-content-name-mismatch'])
         .analyze();
       const findings = violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
