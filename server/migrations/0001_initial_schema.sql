@@ -69,6 +69,10 @@ CREATE TABLE "companies" (
 	"name" text NOT NULL,
 	"tax_id" text,
 	"payment_terms_days" integer,
+	"sort_name" text COLLATE "C" NOT NULL,
+	"search_text" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "companies_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
@@ -77,8 +81,9 @@ CREATE TABLE "customers" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"email" text,
+	"email" text COLLATE "C",
 	"phone" text,
+	"normalized_phone" text,
 	"company_id" uuid,
 	"billing_address" text,
 	"shipping_address" text,
@@ -86,7 +91,10 @@ CREATE TABLE "customers" (
 	"external_id" text,
 	"is_guest" boolean DEFAULT false NOT NULL,
 	"registered_at" timestamp (3) with time zone,
+	"sort_name" text COLLATE "C" NOT NULL,
+	"search_text" text NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "customers_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "customers_external_id" UNIQUE("store_id","external_id")
@@ -303,14 +311,17 @@ CREATE TABLE "products" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"sku" text NOT NULL,
+	"normalized_sku" text COLLATE "C" NOT NULL,
 	"name" text NOT NULL,
 	"price" bigint NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"is_low_stock" boolean DEFAULT false NOT NULL,
+	"sort_name" text COLLATE "C" NOT NULL,
+	"search_text" text NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "products_store_id_id_pk" PRIMARY KEY("store_id","id"),
-	CONSTRAINT "products_sku" UNIQUE("store_id","sku"),
+	CONSTRAINT "products_sku" UNIQUE("store_id","normalized_sku"),
 	CONSTRAINT "products_price" CHECK ("products"."price" >= 0)
 );
 --> statement-breakpoint
@@ -535,10 +546,16 @@ ALTER TABLE "users" ADD CONSTRAINT "users_store_id_stores_id_fk" FOREIGN KEY ("s
 CREATE INDEX "access_tokens_by_session" ON "access_tokens" USING btree ("store_id","session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("store_id","user_id");--> statement-breakpoint
 CREATE INDEX "conversations_by_last_message" ON "conversations" USING btree ("store_id","last_message_at","id");--> statement-breakpoint
+CREATE INDEX "companies_by_name" ON "companies" USING btree ("store_id","sort_name","id");--> statement-breakpoint
+CREATE INDEX "companies_by_last_use" ON "companies" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
+CREATE INDEX "companies_by_trigram" ON "companies" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("store_id","email");--> statement-breakpoint
-CREATE INDEX "customers_by_company" ON "customers" USING btree ("store_id","company_id");--> statement-breakpoint
-CREATE INDEX "customers_by_last_use" ON "customers" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
+CREATE INDEX "customers_by_phone" ON "customers" USING btree ("store_id","normalized_phone") WHERE "customers"."normalized_phone" is not null;--> statement-breakpoint
+CREATE INDEX "customers_by_company" ON "customers" USING btree ("store_id","company_id","sort_name","id") WHERE "customers"."company_id" is not null;--> statement-breakpoint
 CREATE INDEX "customers_by_registration" ON "customers" USING btree ("store_id","registered_at");--> statement-breakpoint
+CREATE INDEX "customers_by_name" ON "customers" USING btree ("store_id","sort_name","id") WHERE not "customers"."is_guest";--> statement-breakpoint
+CREATE INDEX "customers_by_last_use" ON "customers" USING btree ("store_id","last_used_at","id") WHERE not "customers"."is_guest";--> statement-breakpoint
+CREATE INDEX "customers_by_trigram" ON "customers" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128) WHERE not "customers"."is_guest";--> statement-breakpoint
 CREATE INDEX "inventory_levels_by_location" ON "inventory_levels" USING btree ("store_id","location_id");--> statement-breakpoint
 CREATE INDEX "invoices_by_creation" ON "invoices" USING btree ("store_id","created_at","order_id");--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("store_id","customer_id","created_at","order_id");--> statement-breakpoint
@@ -563,7 +580,10 @@ CREATE INDEX "orders_open_by_location" ON "orders" USING btree ("store_id","loca
 CREATE UNIQUE INDEX "payments_external_id" ON "payments" USING btree ("store_id","external_id") WHERE "payments"."external_id" is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_receipt" ON "payments" USING btree ("store_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("store_id","customer_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "products_low_stock" ON "products" USING btree ("store_id","sort_name","id") WHERE "products"."is_low_stock" and "products"."active";--> statement-breakpoint
+CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_last_use" ON "products" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
+CREATE INDEX "products_by_trigram" ON "products" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "quote_lines_by_product" ON "quote_lines" USING btree ("store_id","product_id");--> statement-breakpoint
 CREATE INDEX "quotes_by_creation" ON "quotes" USING btree ("store_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_by_status" ON "quotes" USING btree ("store_id","status","created_at","id");--> statement-breakpoint

@@ -1,8 +1,20 @@
-import { boolean, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { instant } from '../../db/columns.ts';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { byteOrderedText, instant } from '../../db/columns.ts';
 import { companies } from '../companies/tables.ts';
+import { createSearchColumns, createSearchIndexes } from '../search/search-columns.ts';
 import { createStoreIdColumn, referenceInStore } from '../stores/store-columns.ts';
 
+/** A write of `name`, `email` or `phone` must include the result of `deriveCustomerColumns`. */
 export const customers = pgTable(
   'customers',
   {
@@ -10,8 +22,10 @@ export const customers = pgTable(
     id: uuid().notNull(),
     name: text().notNull(),
     /** Lowercase. */
-    email: text(),
+    email: byteOrderedText(),
+    /** As it was typed. */
     phone: text(),
+    normalizedPhone: text(),
     companyId: uuid(),
     billingAddress: text(),
     shippingAddress: text(),
@@ -21,8 +35,9 @@ export const customers = pgTable(
     isGuest: boolean().notNull().default(false),
     /** When the customer opened a storefront account. */
     registeredAt: instant(),
-    /** The creation, or the latest order or quote. Pickers offer recent customers first. */
-    lastUsedAt: instant().notNull(),
+    ...createSearchColumns(),
+    /** Incremented by each edit. */
+    version: integer().notNull().default(1),
     createdAt: instant().notNull(),
   },
   (table) => [
@@ -30,9 +45,16 @@ export const customers = pgTable(
     referenceInStore(table.storeId, table.companyId, companies),
     unique('customers_external_id').on(table.storeId, table.externalId),
     index('customers_by_email').on(table.storeId, table.email),
-    index('customers_by_company').on(table.storeId, table.companyId),
-    index('customers_by_last_use').on(table.storeId, table.lastUsedAt, table.id),
+    index('customers_by_phone')
+      .on(table.storeId, table.normalizedPhone)
+      .where(sql`${table.normalizedPhone} is not null`),
+    index('customers_by_company')
+      .on(table.storeId, table.companyId, table.sortName, table.id)
+      .where(sql`${table.companyId} is not null`),
     index('customers_by_registration').on(table.storeId, table.registeredAt),
+    ...createSearchIndexes('customers', table).map((searchIndex) =>
+      searchIndex.where(sql`not ${table.isGuest}`),
+    ),
   ],
 );
 
