@@ -7,7 +7,7 @@ import { client } from './generated/client.gen';
 import type { Session } from './sessionStorage';
 import { restoreSession } from './sessionStore';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const BEARER_PREFIX = 'Bearer ';
 
@@ -45,4 +45,14 @@ export function initializeApi(tokenStorage: TokenStorage): Promise<Session | nul
     client.instance.interceptors.response.use(null, signOutOnUnauthorized);
   }
   return restoreSession(tokenStorage);
+}
+
+/** Calls `listener` with the path of each successful write. Returns the unsubscribe function. */
+export function subscribeToWrites(listener: (path: string) => void): () => void {
+  const interceptors = client.instance.interceptors.response;
+  const interceptorId = interceptors.use((response) => {
+    if (response.config.method !== 'get') listener(response.config.url ?? '');
+    return response;
+  });
+  return () => interceptors.eject(interceptorId);
 }

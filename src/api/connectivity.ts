@@ -9,6 +9,7 @@ import { checkHealth } from './generated';
 import { client } from './generated/client.gen';
 
 const PROBE_TIMEOUT_MS = 8_000;
+const MAX_PROBE_DELAY_MS = 5_000;
 
 interface ConnectivityOptions {
   baseUrl: string;
@@ -57,7 +58,7 @@ export function monitorConnectivity(options: ConnectivityOptions): () => void {
 
     if (isReachable) activeProbe = null;
     else {
-      const delayMs = getBackoffDelayMs(failureCount + 1);
+      const delayMs = Math.min(getBackoffDelayMs(failureCount + 1), MAX_PROBE_DELAY_MS);
       probeTimer = setTimeout(() => void probeServer(failureCount + 1), delayMs);
     }
     setOnline(isReachable);

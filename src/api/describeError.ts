@@ -1,3 +1,5 @@
+import { formatCount } from '@/utils';
+
 import { toApiError, type ApiError, type ErrorDetails } from './errors';
 import type { ErrorCode } from './generated';
 
@@ -8,6 +10,10 @@ export type ErrorMessages = Partial<
 
 const COMMON_MESSAGES: ErrorMessages = {
   id_conflict: 'This was already saved with your earlier values. Check it before adding it again.',
+  rate_limited: ({ retryAfterSeconds = 60 }) => {
+    const minuteCount = Math.ceil(Number(retryAfterSeconds) / 60);
+    return `Too many attempts. Try again in ${formatCount(minuteCount, 'minute')}.`;
+  },
 };
 
 const STATUS_MESSAGES: Partial<Record<number, string>> = {

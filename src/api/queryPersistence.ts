@@ -12,7 +12,7 @@ import { isCurrentSession } from './sessionStore';
 import { getCacheKey, logStorageError } from './storage';
 
 // AsyncStorage on Android holds 6 MB. The offline catalog takes 1.5 MB; the rest is the queue's.
-export const MAX_CACHE_BYTES = 2_000_000;
+const MAX_CACHE_BYTES = 2_000_000;
 const MAX_QUERY_BYTES = 300_000;
 const MAX_PERSISTED_PAGES = 5;
 

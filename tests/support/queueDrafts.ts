@@ -1,5 +1,11 @@
-import type { CatalogCustomer, CatalogProduct } from '@/api/generated';
-import type { DraftOf } from '@/features/offline';
+import { randomUUID } from 'node:crypto';
+
+import { getCurrentUser, type CatalogCustomer, type CatalogProduct } from '@/api/generated';
+import { createEntryStorage } from '@/features/offline/queue/entryStorage';
+import { OfflineQueue } from '@/features/offline/queue/OfflineQueue';
+import type { Draft, DraftOf } from '@/features/offline/queue/queueEntry';
+
+import type { Role, TestStore } from './testStore';
 
 export function buildCustomerDraft(name = 'Kestrel Roofing'): DraftOf<'customer'> {
   return {
@@ -35,4 +41,22 @@ export function buildQuoteDraft(
 ): DraftOf<'quote'> {
   const { input, preview } = buildOrderDraft(customer, product);
   return { kind: 'quote', input: { ...input, expiresAt }, preview };
+}
+
+/** Loads a user's queue from the device storage that the app uses. */
+export async function loadStoredQueue(store: TestStore, role: Role = 'owner') {
+  const { data } = await getCurrentUser({ client: store.getClient(role) });
+  const queue = new OfflineQueue(createEntryStorage(data.user));
+  await queue.loadEntries();
+  return queue;
+}
+
+export async function enqueueDraft(queue: OfflineQueue, draft: Draft) {
+  const id = randomUUID();
+  await queue.saveDraft(id, draft);
+  return id;
+}
+
+export async function enqueueCustomer(queue: OfflineQueue, name = 'Kestrel Roofing') {
+  return { id: await enqueueDraft(queue, buildCustomerDraft(name)), name };
 }

@@ -69,14 +69,18 @@ function findFieldReason({ fieldErrors }: ApiError): string | undefined {
     .find((reason) => reason !== undefined);
 }
 
+export function describeChangedTotal(total: number, { formatMoney }: Formatters): string {
+  return `The tax changed, so the total is now ${formatMoney(total)}.`;
+}
+
 /** Returns why the server rejected `entry`, or null if it has not. */
-export function describeRejection(entry: QueueEntry, { formatMoney }: Formatters): string | null {
+export function describeRejection(entry: QueueEntry, formatters: Formatters): string | null {
   const { status, error, kind } = entry;
   if (status !== 'rejected' || !error) return null;
 
   switch (error.code) {
     case 'total_mismatch':
-      return `The tax changed, so the total is now ${formatMoney(Number(error.details.total))}.`;
+      return describeChangedTotal(Number(error.details.total), formatters);
     case 'product_inactive':
       return `${error.details.sku ?? 'One of the products'} is no longer sold.`;
     case 'id_conflict':

@@ -29,6 +29,7 @@ export class OfflineCatalog {
   private readonly storageKey: string;
   /** Created on this device, and possibly absent from a catalog that is being loaded. */
   private addedCustomers: CatalogCustomer[] = [];
+  private isLoaded = false;
   private hasUnsavedChanges = false;
   private syncedAt = 0;
 
@@ -36,8 +37,11 @@ export class OfflineCatalog {
     this.storageKey = getCacheKey(session.user, 'catalog');
   }
 
+  /** Reads the stored catalog on the first call. */
   loadCatalog(): Promise<void> {
     return this.runExclusive(async () => {
+      if (this.isLoaded) return;
+      this.isLoaded = true;
       const catalog = parseStoredJson(zCatalog, await AsyncStorage.getItem(this.storageKey));
       if (catalog) this.setCatalog(catalog);
     }).catch(logStorageError);
@@ -45,17 +49,22 @@ export class OfflineCatalog {
 
   /** Downloads the catalog unless it is recent. After a failure the previous one stays in use. */
   async syncCatalog(): Promise<void> {
+    await this.loadCatalog();
     await this.runExclusive(async () => {
       const isRecent = Date.now() - this.syncedAt < SYNC_INTERVAL_MS;
       if (isRecent || !isCurrentSession(this.session.refreshToken)) return;
       this.addedCustomers = [];
-      const { data } = await getOfflineCatalog({ throwOnError: false });
-      if (!data) return;
       this.syncedAt = Date.now();
+      const { data } = await getOfflineCatalog({ throwOnError: false });
+      if (!data) return this.markStale();
       this.hasUnsavedChanges = true;
       this.setCatalog(data);
     });
     await this.saveChanges();
+  }
+
+  markStale(): void {
+    this.syncedAt = 0;
   }
 
   addCustomer(customer: CatalogCustomer): void {
@@ -64,8 +73,9 @@ export class OfflineCatalog {
     this.setCatalog(this.store.getState());
   }
 
-  saveChanges(): Promise<void> {
-    return this.runExclusive(async () => {
+  async saveChanges(): Promise<void> {
+    await this.loadCatalog();
+    await this.runExclusive(async () => {
       if (!this.hasUnsavedChanges || !isCurrentSession(this.session.refreshToken)) return;
       this.hasUnsavedChanges = false;
       const { customers, products } = this.store.getState();

@@ -1,12 +1,20 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { CatalogCustomer, CatalogProduct } from '@/api/generated';
+import type { Catalog, CatalogCustomer, CatalogProduct } from '@/api/generated';
 
 import { toCatalogCustomer } from '../catalog/catalogCustomer';
 import { searchCustomers, searchProducts } from '../catalog/searchCatalog';
 import { useOfflineRuntime } from '../offlineRuntime';
 import { useUnsentEntries } from './useQueueEntries';
+
+function useCatalog(): Catalog {
+  const { catalog } = useOfflineRuntime();
+  useEffect(() => {
+    void catalog.loadCatalog();
+  }, [catalog]);
+  return useStore(catalog.store);
+}
 
 /** The unsent customers that match `query`, newest first. An order or quote may name them. */
 export function usePendingCustomers(query = ''): CatalogCustomer[] {
@@ -19,7 +27,7 @@ export function usePendingCustomers(query = ''): CatalogCustomer[] {
 
 /** Searches the offline catalog, most recently used first. Excludes pending customers. */
 export function useOfflineCustomers(query = ''): CatalogCustomer[] {
-  const customers = useStore(useOfflineRuntime().catalog.store, (state) => state.customers);
+  const { customers } = useCatalog();
   const entries = useUnsentEntries();
   return useMemo(() => {
     const unsentIds = new Set(entries.map((entry) => entry.id));
@@ -29,7 +37,7 @@ export function useOfflineCustomers(query = ''): CatalogCustomer[] {
 
 /** Searches the offline catalog's active products, most recently used first. */
 export function useOfflineProducts(query = ''): CatalogProduct[] {
-  const products = useStore(useOfflineRuntime().catalog.store, (state) => state.products);
+  const { products } = useCatalog();
   return useMemo(() => searchProducts(products, query), [products, query]);
 }
 

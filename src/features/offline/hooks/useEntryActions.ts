@@ -7,12 +7,7 @@ import { formatCount, useFormatters } from '@/utils';
 import { describeQueueError, KIND_LABELS } from '../describeEntry';
 import { getEditorHref, getRecordHref } from '../entryRoutes';
 import { useOfflineRuntime } from '../offlineRuntime';
-import {
-  findDependency,
-  isEditable,
-  type DocumentEntry,
-  type QueueEntry,
-} from '../queue/queueEntry';
+import { applyServerTotal, findDependency, isEditable, type QueueEntry } from '../queue/queueEntry';
 
 /** An action is absent when the entry's state does not allow it. */
 export interface EntryActions {
@@ -34,14 +29,6 @@ function getDiscardConfirmation(entry: QueueEntry, entries: QueueEntry[]): Confi
     confirmLabel: `Discard ${entry.kind}`,
     isDestructive: true,
   };
-}
-
-/** Returns `entry` with the total that the server computed, if that is why it was rejected. */
-function applyServerTotal(entry: QueueEntry): DocumentEntry | undefined {
-  if (entry.kind === 'customer' || entry.error?.code !== 'total_mismatch') return undefined;
-  const { preview } = entry;
-  const total = Number(entry.error.details.total);
-  return { ...entry, preview: { ...preview, total, tax: preview.tax + total - preview.total } };
 }
 
 export function useEntryActions(entry: QueueEntry, onDiscarded?: () => void): EntryActions {

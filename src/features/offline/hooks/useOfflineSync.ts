@@ -2,10 +2,12 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useIsOnline } from '@/api';
+import { subscribeToWrites } from '@/api/client';
 
 import { useOfflineRuntime } from '../offlineRuntime';
 
 const SYNC_CHECK_INTERVAL_MS = 60_000;
+const CATALOG_WRITE_PATH = /^\/api\/(customers|companies|products|imports)/;
 
 /** Replays the queue and updates the catalog on mount, reconnect and return to the foreground. */
 export function useOfflineSync(): void {
@@ -14,6 +16,9 @@ export function useOfflineSync(): void {
 
   useEffect(() => {
     void catalog.loadCatalog();
+    return subscribeToWrites((path) => {
+      if (CATALOG_WRITE_PATH.test(path)) catalog.markStale();
+    });
   }, [catalog]);
 
   useEffect(() => {

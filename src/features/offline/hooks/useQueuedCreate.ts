@@ -4,13 +4,26 @@ import type { FieldValues } from 'react-hook-form';
 
 import { applyFieldErrors, invalidateServerData, useClientId, type FieldErrorTarget } from '@/api';
 import { waitAtMost } from '@/api/waitAtMost';
-import { useFeedback } from '@/components/ui';
+import { useConfirm, useFeedback } from '@/components/ui';
 import { useFormatters } from '@/utils';
 
-import { describeQueueError, describeRejection, KIND_LABELS } from '../describeEntry';
+import {
+  describeChangedTotal,
+  describeQueueError,
+  describeRejection,
+  KIND_LABELS,
+} from '../describeEntry';
 import { getEntryHref, getRecordHref } from '../entryRoutes';
 import { useOfflineRuntime } from '../offlineRuntime';
-import type { DraftOf, EntryKind, QueueEntryOf, RecordsByKind } from '../queue/queueEntry';
+import {
+  applyServerTotal,
+  type Draft,
+  type DraftOf,
+  type EntryKind,
+  type QueueEntry,
+  type QueueEntryOf,
+  type RecordsByKind,
+} from '../queue/queueEntry';
 import { getSentRecord } from '../queue/sentEntries';
 import { useEditedEntry } from './useEditedEntry';
 
@@ -48,6 +61,7 @@ export function useQueuedCreate<Kind extends EntryKind>(
   const queryClient = useQueryClient();
   const formatters = useFormatters();
   const { showError, showSuccess } = useFeedback();
+  const confirm = useConfirm();
   const { clientId } = useClientId();
   const { editedEntry, releaseHold } = useEditedEntry(kind, entryId);
   const navigation = useNavigation();
@@ -60,15 +74,28 @@ export function useQueuedCreate<Kind extends EntryKind>(
     else router.replace(isSent ? getRecordHref(kind, id) : getEntryHref(id));
   }
 
-  async function saveDraft<Values extends FieldValues>(
-    draft: DraftOf<Kind>,
-    form?: FieldErrorTarget<Values>,
-  ): Promise<SavedDraft<Kind> | null> {
+  /** Resolves to the entry if it is still in the queue afterwards. */
+  async function submitDraft(draft: Draft): Promise<QueueEntry | undefined> {
     await queue.saveDraft(id, draft);
     releaseHold();
     await waitAtMost(sender.replayEntries(), FOREGROUND_WAIT_MS);
 
     const entry = queue.findEntry(id);
+    const correctedEntry = entry && applyServerTotal(entry);
+    if (!correctedEntry) return entry;
+    const isConfirmed = await confirm({
+      title: 'Save with the new total?',
+      message: describeChangedTotal(correctedEntry.preview.total, formatters),
+      confirmLabel: `Confirm ${formatters.formatMoney(correctedEntry.preview.total)}`,
+    });
+    return isConfirmed ? submitDraft(correctedEntry) : entry;
+  }
+
+  async function saveDraft<Values extends FieldValues>(
+    draft: DraftOf<Kind>,
+    form?: FieldErrorTarget<Values>,
+  ): Promise<SavedDraft<Kind> | null> {
+    const entry = await submitDraft(draft);
     const reason = entry && describeRejection(entry, formatters);
     if (entry?.error && reason) {
       // An open form still has these values, so a new entry would only be a second copy.

@@ -2,7 +2,9 @@ import { createStore } from 'zustand';
 
 import type { ApiError } from '@/api';
 import { createMutex } from '@/api/createMutex';
+import type { CatalogCustomer } from '@/api/generated';
 
+import { toCatalogCustomer } from '../catalog/catalogCustomer';
 import type { EntryStorage } from './entryStorage';
 import {
   ENTRY_FORMAT_VERSION,
@@ -53,7 +55,7 @@ export class OfflineQueue {
         if (JSON.stringify(existingEntry.input) === JSON.stringify(draft.input)) return;
         throw new EntryLockedError(id);
       }
-      await this.writeEntry({
+      const entry: QueueEntry = {
         ...draft,
         formatVersion: ENTRY_FORMAT_VERSION,
         id,
@@ -61,7 +63,9 @@ export class OfflineQueue {
         createdAt: existingEntry?.createdAt ?? Date.now(),
         status: 'unattempted',
         error: null,
-      });
+      };
+      await this.writeEntry(entry);
+      if (entry.kind === 'customer') await this.updateDependents(toCatalogCustomer(entry));
     });
   }
 
@@ -117,6 +121,14 @@ export class OfflineQueue {
   recordFailure(entry: QueueEntry, error: ApiError, isRejected: boolean): Promise<void> {
     const status = isRejected ? 'rejected' : 'attempted';
     return this.runExclusive(() => this.writeEntry({ ...entry, status, error }));
+  }
+
+  private async updateDependents(customer: CatalogCustomer): Promise<void> {
+    for (const entry of this.entries) {
+      if (entry.kind !== 'customer' && entry.input.customerId === customer.id) {
+        await this.writeEntry({ ...entry, preview: { ...entry.preview, customer } });
+      }
+    }
   }
 
   private async writeEntry(entry: QueueEntry): Promise<void> {

@@ -72,3 +72,10 @@ export function findDependency(
     .filter((other) => other.kind === 'customer')
     .find((customer) => customer.id === entry.input.customerId);
 }
+
+/** Returns `entry` with the total that the server computed, if that is why it was rejected. */
+export function applyServerTotal(entry: QueueEntry): DocumentEntry | undefined {
+  if (entry.kind === 'customer' || entry.error?.code !== 'total_mismatch') return undefined;
+  const { total, tax } = entry.error.details;
+  return { ...entry, preview: { ...entry.preview, total: Number(total), tax: Number(tax) } };
+}

@@ -1,14 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Avatar, Badge, Card, Row, type RowProps } from '@/components/ui';
+import { Avatar, Badge, Card, Row, type IconName } from '@/components/ui';
 import { summarizeEntry, type QueueEntryOf } from '@/features/offline';
 import { useFormatters } from '@/utils';
 
 export function UnsentCustomer({ entry }: { entry: QueueEntryOf<'customer'> }): ReactElement {
   const formatters = useFormatters();
   const { id, input, preview, createdAt } = entry;
-  const fields: RowProps[] = [
+  const fields: { icon: IconName; title: string; subtitle?: string | null }[] = [
     { icon: 'mail-outline', title: 'E-mail', subtitle: input.email },
     { icon: 'call-outline', title: 'Phone', subtitle: input.phone },
     { icon: 'business-outline', title: 'Company', subtitle: preview.companyName },
