@@ -156,6 +156,7 @@ CREATE TABLE "invoices" (
 	"written_off_total" bigint NOT NULL,
 	"amount_due" bigint NOT NULL,
 	"payment_failed" boolean NOT NULL,
+	"is_storefront_order" boolean DEFAULT false NOT NULL,
 	"voided_at" timestamp (3) with time zone,
 	CONSTRAINT "invoices_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "invoices_order" UNIQUE("store_id","order_id"),
@@ -561,6 +562,9 @@ CREATE INDEX "invoices_by_creation" ON "invoices" USING btree ("store_id","creat
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("store_id","customer_id","created_at","order_id");--> statement-breakpoint
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("store_id","created_at","order_id") WHERE "invoices"."amount_due" > 0;--> statement-breakpoint
 CREATE INDEX "invoices_payment_failed" ON "invoices" USING btree ("store_id","created_at","order_id") WHERE "invoices"."amount_due" > 0 and "invoices"."payment_failed";--> statement-breakpoint
+CREATE INDEX "invoices_open_by_due_date" ON "invoices" USING btree ("store_id","due_date","order_id") WHERE "invoices"."amount_due" > 0;--> statement-breakpoint
+CREATE INDEX "invoices_open_by_customer" ON "invoices" USING btree ("store_id","customer_id","due_date","order_id","amount_due") WHERE "invoices"."amount_due" > 0;--> statement-breakpoint
+CREATE INDEX "invoices_settled" ON "invoices" USING btree ("store_id","created_at","order_id") WHERE "invoices"."amount_due" = 0 and "invoices"."voided_at" is null;--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_payment" ON "ledger_entries" USING btree ("store_id","payment_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_by_invoice" ON "ledger_entries" USING btree ("store_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_reversals" ON "ledger_entries" USING btree ("store_id","reversed_entry_id") WHERE "ledger_entries"."reversed_entry_id" is not null;--> statement-breakpoint
@@ -580,6 +584,8 @@ CREATE INDEX "orders_open_by_location" ON "orders" USING btree ("store_id","loca
 CREATE UNIQUE INDEX "payments_external_id" ON "payments" USING btree ("store_id","external_id") WHERE "payments"."external_id" is not null;--> statement-breakpoint
 CREATE INDEX "payments_by_receipt" ON "payments" USING btree ("store_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("store_id","customer_id","received_at","id");--> statement-breakpoint
+CREATE INDEX "payments_unapplied_by_receipt" ON "payments" USING btree ("store_id","received_at","id") WHERE "payments"."unapplied" > 0;--> statement-breakpoint
+CREATE INDEX "payments_unapplied_by_customer" ON "payments" USING btree ("store_id","customer_id") WHERE "payments"."unapplied" > 0;--> statement-breakpoint
 CREATE INDEX "products_low_stock" ON "products" USING btree ("store_id","sort_name","id") WHERE "products"."is_low_stock" and "products"."active";--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_last_use" ON "products" USING btree ("store_id","last_used_at","id");--> statement-breakpoint

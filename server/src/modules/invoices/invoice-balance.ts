@@ -7,7 +7,9 @@ export const DISPLAYED_PAYMENT_STATUSES = [
   'refunded',
   'written_off',
 ] as const;
+export const INVOICE_STATUSES = ['open', 'partially_paid', 'paid', 'void'] as const;
 
+type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 type PaymentStatus = (typeof PAYMENT_STATUSES)[number];
 type DisplayedPaymentStatus = (typeof DISPLAYED_PAYMENT_STATUSES)[number];
 
@@ -29,6 +31,12 @@ export function getCreditedTotal(invoice: InvoiceBalance): number {
 
 export function computeAmountDue(invoice: InvoiceBalance): number {
   return invoice.voidedAt ? 0 : invoice.total - getCreditedTotal(invoice) - invoice.appliedTotal;
+}
+
+export function getInvoiceStatus(invoice: InvoiceBalance): InvoiceStatus {
+  if (invoice.voidedAt) return 'void';
+  if (invoice.amountDue === 0) return 'paid';
+  return invoice.appliedTotal > 0 ? 'partially_paid' : 'open';
 }
 
 export function getPaymentStatus(invoice: InvoiceBalance): PaymentStatus {

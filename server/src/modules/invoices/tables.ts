@@ -39,6 +39,8 @@ export const invoices = pgTable(
     amountDue: money().notNull(),
     /** True while the last payment attempt is a failed one. */
     paymentFailed: boolean().notNull(),
+    /** Whether the order came through the storefront API, for the conversion rate. */
+    isStorefrontOrder: boolean().notNull().default(false),
     voidedAt: instant(),
   },
   (table) => [
@@ -59,6 +61,16 @@ export const invoices = pgTable(
     index('invoices_payment_failed')
       .on(table.storeId, table.createdAt, table.orderId)
       .where(sql`${table.amountDue} > 0 and ${table.paymentFailed}`),
+    index('invoices_open_by_due_date')
+      .on(table.storeId, table.dueDate, table.orderId)
+      .where(sql`${table.amountDue} > 0`),
+    // With `amountDue` in the index, aging a customer's invoices reads no table row.
+    index('invoices_open_by_customer')
+      .on(table.storeId, table.customerId, table.dueDate, table.orderId, table.amountDue)
+      .where(sql`${table.amountDue} > 0`),
+    index('invoices_settled')
+      .on(table.storeId, table.createdAt, table.orderId)
+      .where(sql`${table.amountDue} = 0 and ${table.voidedAt} is null`),
     check(
       'invoices_not_negative',
       sql`least(${table.total}, ${table.appliedTotal}, ${table.refundedTotal}, ${table.writtenOffTotal}, ${table.amountDue}) >= 0`,

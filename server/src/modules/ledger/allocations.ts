@@ -4,6 +4,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { customers } from '../customers/tables.ts';
 import type { Invoice } from '../invoices/tables.ts';
 import type { Payment } from '../payments/tables.ts';
+import { assertWithinAmountDue, assertWithinUnapplied } from './balance-assertions.ts';
 import { appendEntry, changeInvoice, changePayment, type LedgerDraft } from './ledger-draft.ts';
 import { getLockedInvoice, getLockedPayment } from './locks.ts';
 
@@ -42,7 +43,8 @@ export function allocatePayment(
   invoice: Invoice,
   amount: number,
 ): OpenAllocation {
-  assertAllocatable(payment, invoice, amount);
+  assertWithinUnapplied(payment, amount);
+  assertWithinAmountDue(invoice, amount);
   changePayment(payment, { appliedTotal: payment.appliedTotal + amount });
   changeInvoice(invoice, { appliedTotal: invoice.appliedTotal + amount, paymentFailed: false });
 
@@ -71,25 +73,4 @@ export function reverseAllocation(
     invoiceId,
     reversedEntryId: id,
   });
-}
-
-function assertAllocatable(payment: Payment, invoice: Invoice, amount: number): void {
-  const { unapplied } = payment;
-  const { amountDue, number: invoiceNumber } = invoice;
-  const details = { unapplied, amountDue, invoiceNumber };
-
-  if (payment.voidedAt)
-    throw new ApiError('payment_voided', `payment with id=${payment.id} is voided`);
-  if (invoice.voidedAt)
-    throw new ApiError('invoice_void', `invoice with id=${invoice.id} is void`, { details });
-  if (amount > unapplied) {
-    throw new ApiError('exceeds_unapplied', `amount=${amount} exceeds unapplied=${unapplied}`, {
-      details,
-    });
-  }
-  if (amount > amountDue) {
-    throw new ApiError('exceeds_amount_due', `amount=${amount} exceeds amountDue=${amountDue}`, {
-      details,
-    });
-  }
 }

@@ -22,7 +22,7 @@ export function pickBilledFields(order: BilledFields): BilledFields {
 /** Adds the invoice of a new order to a draft. */
 export function issueInvoice(
   draft: LedgerDraft,
-  order: BilledFields & Pick<Order, 'id' | 'createdAt'>,
+  order: BilledFields & Pick<Order, 'id' | 'createdAt'> & Partial<Pick<Order, 'source'>>,
   { number, paymentTermsDays }: { number: string; paymentTermsDays: number },
 ): Invoice {
   const { store } = draft.transaction;
@@ -41,6 +41,7 @@ export function issueInvoice(
     writtenOffTotal: 0,
     amountDue: order.total,
     paymentFailed: false,
+    isStorefrontOrder: order.source === 'storefront',
     voidedAt: null,
   };
   draft.invoices.set(invoice.id, { current: invoice });

@@ -1,39 +1,9 @@
-import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
-import type { StoreContext } from '../../context.ts';
-import { matchRecord, sumOrZero } from '../../db/expressions.ts';
 import type { Invoice } from '../invoices/tables.ts';
-import type { OpenAllocation } from './allocations.ts';
+import type { Payment } from '../payments/tables.ts';
+import { type OpenAllocation, reverseAllocation } from './allocations.ts';
 import type { LedgerDraft } from './ledger-draft.ts';
-import { lockPayments } from './locks.ts';
-import { ledgerEntries } from './tables.ts';
-
-const reversals = alias(ledgerEntries, 'reversals');
-
-/** Returns the saved allocations that meet `condition` and are not fully reversed, newest first. */
-export async function listOpenAllocations(
-  { database, store }: StoreContext,
-  condition: SQL,
-): Promise<OpenAllocation[]> {
-  const allocations = await database
-    .select({
-      id: ledgerEntries.id,
-      // Check constraints guarantee both references on an allocation.
-      paymentId: sql<string>`${ledgerEntries.paymentId}`,
-      invoiceId: sql<string>`${ledgerEntries.invoiceId}`,
-      remainingAmount: sql`${ledgerEntries.amount} - ${sumOrZero(reversals.amount)}`.mapWith(
-        Number,
-      ),
-    })
-    .from(ledgerEntries)
-    .leftJoin(reversals, matchRecord(ledgerEntries, reversals.storeId, reversals.reversedEntryId))
-    .where(
-      and(eq(ledgerEntries.storeId, store.id), eq(ledgerEntries.type, 'allocation'), condition),
-    )
-    .groupBy(ledgerEntries.storeId, ledgerEntries.id)
-    .orderBy(desc(ledgerEntries.sequence));
-  return allocations.filter((allocation) => allocation.remainingAmount > 0);
-}
+import { getLockedPayment, lockPayments } from './locks.ts';
+import { filterOpenEntries, listEntries } from './open-entries.ts';
 
 /** Returns the open allocations of a locked invoice, newest first, and locks their payments. */
 export async function lockInvoiceAllocations(
@@ -41,13 +11,32 @@ export async function lockInvoiceAllocations(
   invoice: Invoice,
 ): Promise<OpenAllocation[]> {
   if (invoice.appliedTotal === 0) return [];
-  const allocations = await listOpenAllocations(
-    draft.transaction,
-    eq(ledgerEntries.invoiceId, invoice.id),
-  );
-  await lockPayments(
-    draft,
-    allocations.map((allocation) => allocation.paymentId),
-  );
+  const entries = await listEntries(draft, 'invoiceId', invoice.id);
+  const allocations = filterOpenEntries(entries, 'allocation');
+  const unlockedPaymentIds = allocations
+    .map((allocation) => allocation.paymentId)
+    .filter((paymentId) => !draft.payments.has(paymentId));
+  if (unlockedPaymentIds.length > 0) await lockPayments(draft, unlockedPaymentIds);
   return allocations;
+}
+
+/**
+ * Reverses `totalAmount` of a locked invoice's allocations, newest first. Returns the amount that
+ * each reversal returned to its payment.
+ */
+export async function reverseNewestAllocations(
+  draft: LedgerDraft,
+  invoice: Invoice,
+  totalAmount: number,
+): Promise<{ payment: Payment; amount: number }[]> {
+  const reversals = [];
+  let remainder = totalAmount;
+  for (const allocation of await lockInvoiceAllocations(draft, invoice)) {
+    if (remainder === 0) break;
+    const amount = Math.min(remainder, allocation.remainingAmount);
+    reverseAllocation(draft, allocation, amount);
+    reversals.push({ payment: getLockedPayment(draft, allocation.paymentId), amount });
+    remainder -= amount;
+  }
+  return reversals;
 }

@@ -44,6 +44,12 @@ export const payments = pgTable(
       .where(sql`${table.externalId} is not null`),
     index('payments_by_receipt').on(table.storeId, table.receivedAt, table.id),
     index('payments_by_customer').on(table.storeId, table.customerId, table.receivedAt, table.id),
+    index('payments_unapplied_by_receipt')
+      .on(table.storeId, table.receivedAt, table.id)
+      .where(sql`${table.unapplied} > 0`),
+    index('payments_unapplied_by_customer')
+      .on(table.storeId, table.customerId)
+      .where(sql`${table.unapplied} > 0`),
     check(
       'payments_not_negative',
       sql`${table.amount} > 0 and least(${table.appliedTotal}, ${table.refundedTotal}, ${table.unapplied}) >= 0`,
