@@ -96,8 +96,7 @@ CREATE TABLE "customers" (
 	"last_used_at" timestamp (3) with time zone NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "customers_store_id_id_pk" PRIMARY KEY("store_id","id"),
-	CONSTRAINT "customers_external_id" UNIQUE("store_id","external_id")
+	CONSTRAINT "customers_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "request_hashes" (
@@ -550,6 +549,7 @@ CREATE INDEX "conversations_by_last_message" ON "conversations" USING btree ("st
 CREATE INDEX "companies_by_name" ON "companies" USING btree ("store_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "companies_by_last_use" ON "companies" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
 CREATE INDEX "companies_by_trigram" ON "companies" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
+CREATE UNIQUE INDEX "customers_external_id" ON "customers" USING btree ("store_id","external_id") WHERE "customers"."external_id" is not null;--> statement-breakpoint
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("store_id","email");--> statement-breakpoint
 CREATE INDEX "customers_by_phone" ON "customers" USING btree ("store_id","normalized_phone") WHERE "customers"."normalized_phone" is not null;--> statement-breakpoint
 CREATE INDEX "customers_by_company" ON "customers" USING btree ("store_id","company_id","sort_name","id") WHERE "customers"."company_id" is not null;--> statement-breakpoint

@@ -6,7 +6,7 @@ import {
   pgTable,
   primaryKey,
   text,
-  unique,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { byteOrderedText, instant } from '../../db/columns.ts';
@@ -43,7 +43,10 @@ export const customers = pgTable(
   (table) => [
     primaryKey({ columns: [table.storeId, table.id] }),
     referenceInStore(table.storeId, table.companyId, companies),
-    unique('customers_external_id').on(table.storeId, table.externalId),
+    // Partial, so that PostgreSQL does not treat `externalId` as a key, whose update blocks new orders.
+    uniqueIndex('customers_external_id')
+      .on(table.storeId, table.externalId)
+      .where(sql`${table.externalId} is not null`),
     index('customers_by_email').on(table.storeId, table.email),
     index('customers_by_phone')
       .on(table.storeId, table.normalizedPhone)
