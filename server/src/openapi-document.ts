@@ -14,9 +14,7 @@ export function createOpenApiDocument(): ReturnType<typeof createDocument> {
     },
     components: {
       // Socket payloads that no route refers to.
-      requestBodies: {
-        MessageSendEvent: { content: { 'application/json': { schema: newMessageSchema } } },
-      },
+      schemas: { NewMessage: newMessageSchema },
       responses: {
         MessageStateEvent: {
           description: 'The answer to the socket event `message:send`.',

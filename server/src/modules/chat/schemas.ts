@@ -36,6 +36,7 @@ export const newMessageSchema = z
   })
   .meta({
     id: 'NewMessage',
+    unusedIO: 'input',
     description: 'The payload of the socket event `message:send`.',
   });
 export type NewMessage = z.infer<typeof newMessageSchema>;
