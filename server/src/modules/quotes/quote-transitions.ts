@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { getToday, type StoreContext } from '../../context.ts';
+import { getToday, type StoreContext, type UserContext } from '../../context.ts';
 import { assertCurrentVersion } from '../../http/record-version.ts';
+import { postQuoteMessage } from '../chat/send-message.ts';
 import { resolveCustomer } from '../customers/resolve-customer.ts';
 import { insertOrder } from '../orders/create-order.ts';
 import type { DocumentFields } from '../sales-documents/compose-document.ts';
@@ -26,12 +27,18 @@ interface Transition extends TransitionInput {
   applyEffects?: (transaction: StoreContext, quote: Quote) => Promise<void>;
 }
 
+/** Also posts the quote in the customer's chat. */
 export function sendQuote(
-  context: StoreContext,
+  context: UserContext,
   quoteId: string,
   { version }: TransitionInput = {},
 ): Promise<QuoteDetail> {
-  return applyTransition(context, quoteId, { action: 'send', version });
+  return applyTransition(context, quoteId, {
+    action: 'send',
+    version,
+    applyEffects: (transaction, quote) =>
+      postQuoteMessage({ ...transaction, user: context.user }, quote),
+  });
 }
 
 /** A context without a user records the acceptance as the customer's own. */

@@ -89,7 +89,7 @@ export const quoteRoutes: Route[] = [
     method: 'post',
     path: '/api/quotes/:id/send',
     operationId: 'sendQuote',
-    summary: 'Mark a quote as sent',
+    summary: "Mark a quote as sent, and post it in the customer's chat",
     body: transitionInputSchema,
     handle: ({ context, params, body }) => sendQuote(context, params.id, body),
   }),
