@@ -21,6 +21,7 @@ import { overviewRoutes } from './modules/overview/routes.ts';
 import { paymentRoutes } from './modules/payments/routes.ts';
 import { portalRoutes } from './modules/portal/routes.ts';
 import { printableDocumentRoutes } from './modules/printable-documents/routes.ts';
+import { productAvailabilityRoutes } from './modules/product-availability/routes.ts';
 import { productRoutes } from './modules/products/routes.ts';
 import { quoteRoutes } from './modules/quotes/routes.ts';
 import { receivableRoutes } from './modules/receivables/routes.ts';
@@ -45,6 +46,7 @@ export const routes: Route[] = [
   ...customerRoutes,
   ...companyRoutes,
   ...productRoutes,
+  ...productAvailabilityRoutes,
   ...inventoryRoutes,
   ...locationRoutes,
   ...searchRoutes,
