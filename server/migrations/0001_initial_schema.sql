@@ -391,6 +391,15 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "customer_counts" (
+	"store_id" uuid NOT NULL,
+	"period" "period" NOT NULL,
+	"period_start" date NOT NULL,
+	"customer_count" integer NOT NULL,
+	"new_customer_count" integer NOT NULL,
+	CONSTRAINT "customer_counts_store_id_period_period_start_pk" PRIMARY KEY("store_id","period","period_start")
+);
+--> statement-breakpoint
 CREATE TABLE "customer_sales" (
 	"store_id" uuid NOT NULL,
 	"period" "period" NOT NULL,
@@ -406,6 +415,7 @@ CREATE TABLE "daily_totals" (
 	"store_id" uuid NOT NULL,
 	"local_date" date NOT NULL,
 	"order_count" integer NOT NULL,
+	"storefront_order_count" integer DEFAULT 0 NOT NULL,
 	"unpaid_count" integer NOT NULL,
 	"failed_payment_count" integer NOT NULL,
 	"gross_sales" bigint NOT NULL,
@@ -462,6 +472,27 @@ CREATE TABLE "stores" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "stores_slug_unique" UNIQUE("slug"),
 	CONSTRAINT "stores_tax_rate" CHECK ("stores"."tax_rate_ppm" between 0 and 1000000)
+);
+--> statement-breakpoint
+CREATE TABLE "daily_traffic" (
+	"store_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"visit_count" integer NOT NULL,
+	"hourly_visit_counts" integer[] NOT NULL,
+	CONSTRAINT "daily_traffic_store_id_local_date_pk" PRIMARY KEY("store_id","local_date")
+);
+--> statement-breakpoint
+CREATE TABLE "recent_visits" (
+	"store_id" uuid NOT NULL,
+	"visitor_hash" text NOT NULL,
+	"visit_id" uuid NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "recent_visits_store_id_visitor_hash_pk" PRIMARY KEY("store_id","visitor_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "visitor_salts" (
+	"store_id" uuid PRIMARY KEY NOT NULL,
+	"salt" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -537,11 +568,15 @@ ALTER TABLE "quote_lines" ADD CONSTRAINT "quote_lines_store_id_product_id_produc
 ALTER TABLE "quote_status_totals" ADD CONSTRAINT "quote_status_totals_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "customer_counts" ADD CONSTRAINT "customer_counts_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_sales" ADD CONSTRAINT "customer_sales_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_sales" ADD CONSTRAINT "product_sales_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_counters" ADD CONSTRAINT "document_counters_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "default_store" ADD CONSTRAINT "default_store_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_traffic" ADD CONSTRAINT "daily_traffic_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recent_visits" ADD CONSTRAINT "recent_visits_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visitor_salts" ADD CONSTRAINT "visitor_salts_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_tokens_by_session" ON "access_tokens" USING btree ("store_id","session_id");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("store_id","user_id");--> statement-breakpoint
@@ -596,4 +631,8 @@ CREATE INDEX "quotes_by_status" ON "quotes" USING btree ("store_id","status","cr
 CREATE INDEX "quotes_open_by_expiry" ON "quotes" USING btree ("store_id","expires_at","id") WHERE "quotes"."status" in ('in_progress', 'sent', 'accepted');--> statement-breakpoint
 CREATE INDEX "quotes_by_customer" ON "quotes" USING btree ("store_id","customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "quotes_by_number" ON "quotes" USING btree ("store_id","number_digits");--> statement-breakpoint
-CREATE INDEX "customer_sales_by_total" ON "customer_sales" USING btree ("store_id","period","period_start","total_sales","customer_id");
+CREATE INDEX "customer_sales_by_total" ON "customer_sales" USING btree ("store_id","period","period_start","total_sales","customer_id");--> statement-breakpoint
+CREATE INDEX "customer_sales_by_outstanding" ON "customer_sales" USING btree ("store_id","outstanding","customer_id") WHERE "customer_sales"."period" = 'all' and "customer_sales"."outstanding" > 0;--> statement-breakpoint
+CREATE INDEX "product_sales_by_revenue" ON "product_sales" USING btree ("store_id","period","period_start","revenue","product_id");--> statement-breakpoint
+CREATE INDEX "product_sales_by_units" ON "product_sales" USING btree ("store_id","period","period_start","units","product_id");--> statement-breakpoint
+CREATE INDEX "recent_visits_by_last_event" ON "recent_visits" USING btree ("store_id","last_seen_at");

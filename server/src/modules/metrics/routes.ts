@@ -8,7 +8,7 @@ export const metricRoutes: Route[] = [
     method: 'get',
     path: '/api/metrics',
     operationId: 'getMetrics',
-    summary: "Get a period's sales figures",
+    summary: "Get a period's sales and traffic figures",
     access: anyRoleAccess,
     query: periodQuerySchema,
     response: metricsSchema,

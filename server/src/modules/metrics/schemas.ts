@@ -6,6 +6,7 @@ import {
   moneySchema,
   periodSchema,
 } from '../../http/fields.ts';
+import { trafficFiguresSchema } from '../traffic/schemas.ts';
 
 export const metricSchema = z
   .enum(['totalSales', 'grossSales', 'paid', 'outstanding'])
@@ -18,18 +19,24 @@ export const periodQuerySchema = z.object({
 });
 export type PeriodQuery = z.infer<typeof periodQuerySchema>;
 
-export const metricsSchema = z
-  .object({
-    period: periodSchema,
-    from: calendarDateSchema,
-    to: calendarDateSchema,
-    totalSales: moneySchema,
-    grossSales: moneySchema,
-    paid: moneySchema,
-    outstanding: moneySchema,
-    orderCount: countSchema,
-    unpaidCount: countSchema,
-  })
+export const resolvedPeriodSchema = z.object({
+  period: periodSchema,
+  from: calendarDateSchema,
+  to: calendarDateSchema,
+});
+export type ResolvedPeriod = z.infer<typeof resolvedPeriodSchema>;
+
+export const salesFiguresSchema = resolvedPeriodSchema.extend({
+  totalSales: moneySchema,
+  grossSales: moneySchema,
+  paid: moneySchema,
+  outstanding: moneySchema,
+  orderCount: countSchema,
+  unpaidCount: countSchema,
+});
+
+export const metricsSchema = salesFiguresSchema
+  .extend(trafficFiguresSchema.shape)
   .meta({ id: 'MetricsSnapshot' });
 
 export type MetricsSnapshot = z.infer<typeof metricsSchema>;

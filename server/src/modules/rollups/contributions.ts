@@ -11,6 +11,7 @@ import type { CustomerSales, DailyTotals, ProductSales } from './tables.ts';
 
 const ZERO_TOTALS: Omit<DailyTotals, 'storeId' | 'localDate'> = {
   orderCount: 0,
+  storefrontOrderCount: 0,
   unpaidCount: 0,
   failedPaymentCount: 0,
   grossSales: 0,
@@ -38,6 +39,7 @@ export function listInvoiceTotals(invoice: Invoice): DailyTotals[] {
       storeId,
       localDate: invoice.issueDate,
       orderCount: 1,
+      storefrontOrderCount: invoice.isStorefrontOrder ? 1 : 0,
       unpaidCount,
       failedPaymentCount: invoice.paymentFailed ? unpaidCount : 0,
       grossSales: invoice.total + invoice.discountAmount,

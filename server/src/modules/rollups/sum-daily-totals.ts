@@ -14,6 +14,7 @@ const selectSums = definePreparedQuery('sum_daily_totals', (database) =>
   database
     .select({
       orderCount: sumOrZero(dailyTotals.orderCount),
+      storefrontOrderCount: sumOrZero(dailyTotals.storefrontOrderCount),
       unpaidCount: sumOrZero(dailyTotals.unpaidCount),
       failedPaymentCount: sumOrZero(dailyTotals.failedPaymentCount),
       totalSales: sumOrZero(dailyTotalSales),

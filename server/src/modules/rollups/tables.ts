@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   date,
@@ -25,6 +26,7 @@ export const dailyTotals = pgTable(
 
     // Of the orders created on this date
     orderCount: integer().notNull(),
+    storefrontOrderCount: integer().notNull().default(0),
     unpaidCount: integer().notNull(),
     failedPaymentCount: integer().notNull(),
     grossSales: money().notNull(),
@@ -74,10 +76,28 @@ export const customerSales = pgTable(
       table.totalSales,
       table.customerId,
     ),
+    index('customer_sales_by_outstanding')
+      .on(table.storeId, table.outstanding, table.customerId)
+      .where(sql`${table.period} = 'all' and ${table.outstanding} > 0`),
   ],
 );
 
 export type CustomerSales = typeof customerSales.$inferSelect;
+
+/** Derived from `customerSales`, because distinct counts cannot be summed from days. */
+export const customerCounts = pgTable(
+  'customer_counts',
+  {
+    storeId: createStoreIdColumn(),
+    period: periodType().notNull(),
+    periodStart: date().notNull(),
+    /** Customers with an order in the period. */
+    customerCount: integer().notNull(),
+    /** In a `day` row, the customers whose first order is on that date; otherwise 0. */
+    newCustomerCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.storeId, table.period, table.periodStart] })],
+);
 
 export const productSales = pgTable(
   'product_sales',
@@ -92,6 +112,15 @@ export const productSales = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.storeId, table.period, table.periodStart, table.productId] }),
+    ...(['revenue', 'units'] as const).map((sort) =>
+      index(`product_sales_by_${sort}`).on(
+        table.storeId,
+        table.period,
+        table.periodStart,
+        table[sort],
+        table.productId,
+      ),
+    ),
   ],
 );
 

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/features/navigation';
-
-export default function OverviewRoute(): ReactElement {
-  return <TabScreen title="Overview" />;
-}
+export { OverviewScreen as default } from '@/features/overview';

@@ -21,6 +21,7 @@ export function recomputeDailyTotals(store: StoreKey): SQL {
   const sources = [
     selectDailySums(activeInvoices, sql`issue_date`, {
       orderCount: sql`1`,
+      storefrontOrderCount: sql`is_storefront_order::int`,
       unpaidCount: sql`(amount_due > 0)::int`,
       failedPaymentCount: sql`(amount_due > 0 and payment_failed)::int`,
       grossSales: sql`total + discount_amount`,
@@ -58,6 +59,18 @@ export function recomputeCustomerSales(store: StoreKey): SQL {
     from invoices, ${buildIssuePeriods()}
     where store_id = ${store.id} and voided_at is null
     group by store_id, period, period_start, customer_id`;
+}
+
+export function recomputeCustomerCounts(store: StoreKey): SQL {
+  return sql`
+    select store_id, period, period_start, count(distinct customer_id),
+      count(distinct customer_id) filter (where period = 'day' and issue_date = first_date)
+    from (
+      select store_id, customer_id, issue_date,
+        min(issue_date) over (partition by customer_id) as first_date
+      from invoices where store_id = ${store.id} and voided_at is null
+    ) active_invoices, ${buildIssuePeriods()}
+    group by store_id, period, period_start`;
 }
 
 export function recomputeProductSales(store: StoreKey): SQL {

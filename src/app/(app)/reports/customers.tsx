@@ -1,0 +1,1 @@
+export { CustomerReportScreen as default } from '@/features/reports';

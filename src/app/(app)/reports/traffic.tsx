@@ -1,0 +1,1 @@
+export { TrafficReportScreen as default } from '@/features/reports';

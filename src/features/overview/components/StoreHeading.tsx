@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Overview } from '@/api/generated';
+import { useIsOnline } from '@/api';
+import { MetadataText, Text } from '@/components/ui';
+import { useSession } from '@/features/auth';
+import { formatCount, joinMetadata, useFormatters } from '@/utils';
+
+/** Keeps the line's height while a period loads. */
+const NO_BREAK_SPACE = '\u00A0';
+
+export function StoreHeading({ overview }: { overview: Overview | undefined }): ReactElement {
+  const { store } = useSession();
+  const isOnline = useIsOnline();
+  const { formatDateRange, getToday } = useFormatters();
+
+  function describePeriod({ from, to, liveVisitors }: Overview): string {
+    const today = getToday();
+    return joinMetadata(
+      formatDateRange(from, from <= today && today < to ? today : to),
+      isOnline && liveVisitors !== null && `${formatCount(liveVisitors, 'visitor')} online`,
+    );
+  }
+
+  return (
+    <View>
+      <Text role="heading" variant="header" numberOfLines={2}>
+        {store.name}
+      </Text>
+      <MetadataText>{overview ? describePeriod(overview) : NO_BREAK_SPACE}</MetadataText>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState, type ReactElement } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+
+import type { ChartPoint } from '@/api/generated';
+import { MetadataText, Text } from '@/components/ui';
+import { joinMetadata } from '@/utils';
+
+import { findLatestIndex } from '../chartGeometry';
+import type { ChartLabels } from '../chartLabels';
+import { LineChart } from './LineChart';
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface InteractiveChartProps {
+  title: string;
+  points: ChartPoint[];
+  labels: ChartLabels;
+  isEmpty: boolean;
+}
+
+/** A chart with one selected point. A screen reader moves the selection like a slider. */
+export function InteractiveChart({
+  title,
+  ...chartProps
+}: InteractiveChartProps): ReactElement | null {
+  const { points, labels } = chartProps;
+  const [chosenIndex, setChosenIndex] = useState<number>();
+  const index = Math.min(chosenIndex ?? findLatestIndex(points), points.length - 1);
+  const point = points[index];
+  if (!point) return null;
+
+  const pointName = labels.formatPoint(point);
+  const valueText = point.value === null ? '—' : labels.formatValue(point.value);
+  const previousText =
+    point.previousValue !== null && `year before ${labels.formatValue(point.previousValue)}`;
+
+  function moveSelection({ nativeEvent }: AccessibilityActionEvent): void {
+    setChosenIndex(Math.max(0, index + (nativeEvent.actionName === 'increment' ? 1 : -1)));
+  }
+
+  return (
+    <View
+      accessible
+      role="slider"
+      accessibilityLabel={`${title} chart. ${labels.summary}`}
+      aria-valuemin={0}
+      aria-valuemax={points.length - 1}
+      aria-valuenow={index}
+      aria-valuetext={joinMetadata(`${pointName}: ${valueText}`, previousText)}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={moveSelection}
+      className="gap-1.5"
+    >
+      {/* Two fixed lines, so that the chart does not move under a dragging finger. */}
+      <View className="rounded-control bg-surface-muted px-2.5 py-1.5">
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <MetadataText>{pointName}</MetadataText>
+          {point.previousValue !== null && <MetadataText>Year before</MetadataText>}
+        </View>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Text weight="semibold">{valueText}</Text>
+          {point.previousValue !== null && (
+            <Text tone="muted">{labels.formatValue(point.previousValue)}</Text>
+          )}
+        </View>
+      </View>
+      <LineChart size="full" {...chartProps} selectedIndex={index} onSelect={setChosenIndex} />
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+export { ChartLegend } from './components/ChartLegend';
+export { LineChart } from './components/LineChart';
+export { PeriodChips } from './components/PeriodChips';
+export { PeriodContent } from './components/PeriodContent';
+export { formatGrowth } from './growth';
+export { useChartLabels } from './hooks/useChartLabels';
+export { useLiveVisitorInterval } from './hooks/useLiveVisitorInterval';
+export { openMetricOrders } from './openMetricOrders';
+export { NO_DATA_MESSAGE } from './periods';
+export { CustomerReportScreen } from './screens/CustomerReportScreen';
+export { ProductReportScreen } from './screens/ProductReportScreen';
+export { ReportsScreen } from './screens/ReportsScreen';
+export { SalesReportScreen } from './screens/SalesReportScreen';
+export { TrafficReportScreen } from './screens/TrafficReportScreen';
