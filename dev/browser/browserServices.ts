@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import { nativeFilePicker } from '@/services/filePicker';
 import { serverSignInService } from '@/services/signInService';
+import { serverSocketService } from '@/services/socketService';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserImageCompressor } from './imageCompressor';
@@ -12,6 +13,7 @@ import { browserUploader } from './uploader';
 export const browserServices: Services = {
   urlScheme: 'http',
   signInService: serverSignInService,
+  socketService: serverSocketService,
   tokenStorage: browserTokenStorage,
   networkStatus: browserNetworkStatus,
   DatePicker: BrowserDatePicker,

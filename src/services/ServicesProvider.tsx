@@ -6,6 +6,7 @@ import type { DatePickerProps } from './NativeDatePicker';
 import type { NetworkStatus } from './networkStatus';
 import type { Sharing } from './sharing';
 import type { SignInService } from './signInService';
+import type { SocketService } from './socketService';
 import type { TokenStorage } from './tokenStorage';
 import type { Uploader } from './uploader';
 
@@ -14,6 +15,7 @@ export interface Services {
   /** The scheme of the server URL that is derived from a store address. */
   urlScheme: 'https' | 'http';
   signInService: SignInService;
+  socketService: SocketService;
   tokenStorage: TokenStorage;
   networkStatus: NetworkStatus;
   DatePicker: ComponentType<DatePickerProps>;

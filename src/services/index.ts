@@ -7,5 +7,6 @@ export type { NetworkStatus } from './networkStatus';
 export { ServicesProvider, useServices, type Services } from './ServicesProvider';
 export type { Sharing } from './sharing';
 export type { SignInService } from './signInService';
+export type { ClientEvents, RealtimeSocket, ServerEvents, SocketService } from './socketService';
 export type { TokenStorage } from './tokenStorage';
 export type { Uploader, UploadRequest, UploadResponse } from './uploader';

@@ -12,6 +12,7 @@ import type {
   TokenStorage,
 } from '@/services';
 import { serverSignInService } from '@/services/signInService';
+import { serverSocketService } from '@/services/socketService';
 import { createBlobUploader } from '@dev/stand-ins/blobUploader';
 
 function createMemoryTokenStorage(): TokenStorage {
@@ -51,6 +52,7 @@ export function createTestServices() {
   return {
     urlScheme: 'http',
     signInService: serverSignInService,
+    socketService: serverSocketService,
     tokenStorage: createMemoryTokenStorage(),
     networkStatus: createSwitchableNetworkStatus(),
     DatePicker: TextDatePicker,
