@@ -15,13 +15,8 @@ import {
   type TestStore,
 } from '@tests/support';
 import { startFaultProxy } from '@tests/support/faultProxy';
-import {
-  buildOrderDraft,
-  buildQuoteDraft,
-  enqueueCustomer,
-  enqueueDraft,
-  loadStoredQueue,
-} from '@tests/support/queueDrafts';
+import { buildOrderDraft, buildQuoteDraft } from '@tests/support/queueDrafts';
+import { enqueueCustomer, enqueueDraft, loadStoredQueue } from '@tests/support/storedQueue';
 import { countStoreRecords, queryStoreDatabase } from '@tests/support/storeDatabase';
 
 function findEmptyQueueMessage() {

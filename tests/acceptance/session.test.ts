@@ -12,7 +12,7 @@ import {
   type TestStore,
 } from '@tests/support';
 import { startFaultProxy } from '@tests/support/faultProxy';
-import { enqueueCustomer, loadStoredQueue } from '@tests/support/queueDrafts';
+import { enqueueCustomer, loadStoredQueue } from '@tests/support/storedQueue';
 import { countStoreRecords, queryStoreDatabase } from '@tests/support/storeDatabase';
 import type { Role } from '@tests/support/testStore';
 

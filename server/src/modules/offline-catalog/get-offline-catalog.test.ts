@@ -1,30 +1,26 @@
-import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import {
+  createCompany,
+  createLocation,
+  getMainLocation,
+  insertCustomers,
+  insertProducts,
+} from '../../../tests/support/directory-factories.ts';
 import {
   createCustomer,
   createOrder,
   createProduct,
   readBody,
 } from '../../../tests/support/factories.ts';
-import { createTestStore, database, type TestStore } from '../../../tests/support/test-store.ts';
-import { companies } from '../companies/tables.ts';
-import { customers } from '../customers/tables.ts';
-import { inventoryLevels } from '../inventory/tables.ts';
-import { locations } from '../locations/tables.ts';
-import { products } from '../products/tables.ts';
+import { createTestStore, type TestStore } from '../../../tests/support/test-store.ts';
 
 function getCatalog({ staff }: TestStore) {
   return readBody(staff.get('/api/offline-catalog'));
 }
 
-function buildRow(store: TestStore, name: string, instant = new Date()) {
-  return { storeId: store.id, id: randomUUID(), name, lastUsedAt: instant, createdAt: instant };
-}
-
 it('returns the fields that the pickers and the editor need', async () => {
   const store = await createTestStore();
-  const company = buildRow(store, 'Ada Group');
-  await database.insert(companies).values(company);
+  const company = await createCompany(store);
   const customer = await createCustomer(store, {
     email: 'ada@example.com',
     companyId: company.id,
@@ -51,23 +47,10 @@ it('returns the fields that the pickers and the editor need', async () => {
 
 it('sums the available stock over all locations', async () => {
   const store = await createTestStore();
-  const product = await createProduct(store);
-  const newLocations = ['North', 'South'].map((name) => ({
-    ...buildRow(store, name),
-    addressText: '',
-  }));
-  await database.insert(locations).values(newLocations);
-  await database
-    .insert(inventoryLevels)
-    .values(
-      newLocations.map(({ id }) => ({
-        storeId: store.id,
-        productId: product.id,
-        locationId: id,
-        onHand: 10,
-        reserved: 3,
-      })),
-    );
+  const locations = [await getMainLocation(store), await createLocation(store)];
+  const openingStock = locations.map(({ id }) => ({ locationId: id, onHand: 10 }));
+  const product = await createProduct(store, { openingStock });
+  await createOrder(store, { lines: [{ productId: product.id, quantity: 6, unitPrice: 100 }] });
 
   expect((await getCatalog(store)).products).toMatchObject([{ available: 14 }]);
 });
@@ -90,13 +73,12 @@ it("puts the latest order's customer and product first", async () => {
 
 it('keeps the 2,000 most recently used of each', async () => {
   const store = await createTestStore();
-  const rows = Array.from({ length: 2001 }, (_, index) =>
-    buildRow(store, `Item ${index}`, new Date(index * 1000)),
-  );
-  await database.insert(customers).values(rows);
-  await database
-    .insert(products)
-    .values(rows.map((row) => ({ ...row, sku: row.name, price: 100 })));
+  const rows = Array.from({ length: 2001 }, (_, index) => ({
+    name: `Item ${index}`,
+    lastUsedAt: new Date(index * 1000),
+  }));
+  await insertCustomers(store, rows);
+  await insertProducts(store, rows);
 
   const catalog = await getCatalog(store);
 
@@ -107,7 +89,7 @@ it('keeps the 2,000 most recently used of each', async () => {
 
 it("omits guests, inactive products and other stores' records", async () => {
   const store = await createTestStore();
-  await database.insert(customers).values({ ...buildRow(store, 'Guest'), isGuest: true });
+  await insertCustomers(store, [{ name: 'Guest', isGuest: true }]);
   await createProduct(store, { active: false });
   await createOrder(await createTestStore());
 
