@@ -1,0 +1,1 @@
+export { CustomerPickerScreen as default } from '@/features/pickers';

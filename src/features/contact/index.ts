@@ -1,0 +1,1 @@
+export { useContactLinks } from './useContactLinks';
