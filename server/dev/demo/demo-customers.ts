@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { NewCompany } from '../../src/modules/companies/schemas.ts';
 import type { NewCustomer } from '../../src/modules/customers/schemas.ts';
 
 const ADDRESSES_BY_NAME = {
@@ -18,6 +19,40 @@ const ADDRESSES_BY_NAME = {
   'Sandbar Cabinets': '27 Dovetail Lane\nTillamook, OR 97141',
 };
 
+export const DEMO_COMPANIES: (NewCompany & { contactNames: string[] })[] = [
+  {
+    name: 'Ada Industrial Group',
+    taxId: '00-4417290',
+    contactNames: ['Ada Tools', 'Copperline Electric'],
+  },
+  {
+    name: 'Coastline Marine Holdings',
+    taxId: '00-7730518',
+    contactNames: ['Pier 9 Marine', 'Tidewater Boatyard'],
+  },
+  {
+    name: 'Fenwick Construction',
+    taxId: '00-2985644',
+    contactNames: ['Fenwick Build', 'Kestrel Roofing', 'Muñoz Masonry'],
+  },
+  { name: 'Riverbend Trade School', paymentTermsDays: 45, contactNames: ['Riverbend Workshop'] },
+].map((company) => ({ id: randomUUID(), ...company }));
+
+function findCompanyId(customerName: string): string | undefined {
+  return DEMO_COMPANIES.find(({ contactNames }) => contactNames.includes(customerName))?.id;
+}
+
+/** Has no order history, which is generated at the store's tax rate. */
+export const TAX_EXEMPT_DEMO_CUSTOMER: NewCustomer = {
+  id: randomUUID(),
+  name: 'Riverbend Workshop',
+  email: 'workshop@riverbend.example',
+  companyId: findCompanyId('Riverbend Workshop'),
+  billingAddress: 'PO Box 214\nCorvallis, OR 97339',
+  shippingAddress: '40 Campus Way\nCorvallis, OR 97331',
+  taxExempt: true,
+};
+
 /** The most frequent buyers come first. */
 export const DEMO_CUSTOMERS: NewCustomer[] = Object.entries(ADDRESSES_BY_NAME).map(
   ([name, address], index) => ({
@@ -25,6 +60,7 @@ export const DEMO_CUSTOMERS: NewCustomer[] = Object.entries(ADDRESSES_BY_NAME).m
     name,
     email: `orders@${name.normalize('NFD').replaceAll(/\W/g, '').toLowerCase()}.example`,
     phone: `(503) 555-0${110 + index}`,
+    companyId: findCompanyId(name),
     billingAddress: address,
     shippingAddress: address,
   }),

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { NewProduct } from '../../src/modules/products/schemas.ts';
 
 export interface DemoProduct {
   id: string;
@@ -33,6 +34,12 @@ export const DEMO_PRODUCTS: DemoProduct[] = [
   { sku: 'GLV-NIT', name: 'Nitrile work gloves, 12 pairs', price: 2_640 },
   { sku: 'MSK-N95', name: 'Dust masks N95, 20', price: 2_199 },
 ].map((product) => ({ id: randomUUID(), ...product }));
+
+/** These have neither stock nor order history. */
+export const UNTRACKED_DEMO_PRODUCTS: NewProduct[] = [
+  { id: randomUUID(), sku: 'SRV-SHP', name: 'Blade sharpening', price: 1_500 },
+  { id: randomUUID(), sku: 'BLD-165', name: 'Carbide blade 165 mm', price: 3_600, active: false },
+];
 
 export function getDemoProduct(sku: string): DemoProduct {
   const product = DEMO_PRODUCTS.find((candidate) => candidate.sku === sku);

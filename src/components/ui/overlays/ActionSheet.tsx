@@ -22,12 +22,12 @@ interface ActionSheetProps extends Omit<SheetProps, 'children'> {
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
   return (
     <Sheet {...sheetProps}>
-      {actions.map((action) => {
+      {actions.map((action, index) => {
         if (!action) return null;
         const { label, description, onPress, ...rowProps } = action;
         return (
           <Row
-            key={label}
+            key={index}
             {...rowProps}
             title={label}
             titleTone={action.tone === 'danger' ? 'danger' : 'default'}

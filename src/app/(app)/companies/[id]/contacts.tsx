@@ -1,0 +1,1 @@
+export { CompanyContactsScreen as default } from '@/features/customers';

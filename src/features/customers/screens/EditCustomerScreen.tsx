@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useApiMutation, useOfflineReason } from '@/api';
+import type { Customer } from '@/api/generated';
+import {
+  getCustomerOptions,
+  updateCustomerMutation,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
+import { Button } from '@/components/ui';
+import { EditorScreen, navigateBack, QueryContent } from '@/features/navigation';
+
+import { CustomerFields } from '../components/CustomerFields';
+import { DuplicateNotices } from '../components/DuplicateNotices';
+import { KEEP_EDITS, STALE_VERSION_MESSAGE } from '../concurrentEdits';
+import { customerFormSchema, toCustomerFormValues, toCustomerInput } from '../customerForm';
+
+function EditCustomerForm({ customer }: { customer: Customer }): ReactElement {
+  const { id, version } = customer;
+  const offlineReason = useOfflineReason('edit a customer');
+  const form = useForm({
+    resolver: zodResolver(customerFormSchema),
+    values: toCustomerFormValues(customer),
+    resetOptions: KEEP_EDITS,
+  });
+  const { leaveWithoutConfirmation } = useDiscardConfirmation(form.formState.isDirty);
+  const update = useApiMutation(updateCustomerMutation(), {
+    form,
+    successMessage: 'Customer saved',
+    errorMessages: { stale_version: STALE_VERSION_MESSAGE },
+    onSuccess: () => leaveWithoutConfirmation(navigateBack),
+  });
+  const saveCustomer = form.handleSubmit((values) =>
+    update.mutate({ path: { id }, body: { ...toCustomerInput(values), version } }),
+  );
+
+  return (
+    <FormBody
+      footer={
+        <ActionBar disabledReason={offlineReason}>
+          <Button
+            label="Save customer"
+            disabled={offlineReason !== undefined}
+            loading={update.isPending}
+            onPress={saveCustomer}
+          />
+        </ActionBar>
+      }
+    >
+      <CustomerFields
+        form={form}
+        duplicateNotices={<DuplicateNotices control={form.control} excludedId={id} />}
+      />
+    </FormBody>
+  );
+}
+
+export function EditCustomerScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const customer = useQuery(getCustomerOptions({ path: { id } }));
+  return (
+    <EditorScreen title="Edit customer">
+      <QueryContent query={customer} recordName="customer">
+        {(data) => <EditCustomerForm customer={data} />}
+      </QueryContent>
+    </EditorScreen>
+  );
+}

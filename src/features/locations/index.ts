@@ -1,0 +1,3 @@
+export { EditLocationScreen, NewLocationScreen } from './screens/LocationEditorScreens';
+export { LocationScreen } from './screens/LocationScreen';
+export { LocationsScreen } from './screens/LocationsScreen';
