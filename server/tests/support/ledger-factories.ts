@@ -94,15 +94,3 @@ export function getInvoice({ staff }: TestStore, order: Invoiced) {
 export function getPaymentTotals({ staff }: TestStore) {
   return readBody(staff.get('/api/payments/totals'));
 }
-
-/** Follows `nextCursor` to the end of a list, and returns the items of each page. */
-export async function readPages({ staff }: TestStore, path: string, query = {}) {
-  const pages = [];
-  let cursor: string | undefined;
-  do {
-    const page = await readBody(staff.get(path).query({ ...query, cursor }));
-    pages.push(page.items);
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor);
-  return pages;
-}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createCompany } from '../../../tests/support/directory-factories.ts';
 import {
   changeOrderStatus,
   createCustomer,
@@ -96,8 +97,7 @@ describe('POST /api/allocations', () => {
 
   it("pays an invoice of another customer in the payer's company", async () => {
     const { store } = await createTestAccount();
-    const companyId = randomUUID();
-    await store.owner.post('/api/companies').send({ id: companyId, name: 'Ada Group' });
+    const companyId = (await createCompany(store)).id;
     const payer = await createCustomer(store, { companyId });
     const buyer = await createCustomer(store, { companyId });
     const order = await createOrder(store, { customerId: buyer.id, subtotal: 1000 });

@@ -1,10 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { listPages } from '../../../tests/support/directory-factories.ts';
 import { changeOrderStatus, createOrder, payOrder } from '../../../tests/support/factories.ts';
-import {
-  createTestAccount,
-  readPages,
-  requestWriteOff,
-} from '../../../tests/support/ledger-factories.ts';
+import { createTestAccount, requestWriteOff } from '../../../tests/support/ledger-factories.ts';
 
 /** Each state has its own total, and the states are issued in the order of their totals. */
 async function createInvoicesInEveryState() {
@@ -23,7 +20,7 @@ async function createInvoicesInEveryState() {
 
 describe('GET /api/invoices', () => {
   it('lists every invoice with its status, newest first', async () => {
-    const [items] = await readPages(await createInvoicesInEveryState(), '/api/invoices');
+    const [items] = await listPages(await createInvoicesInEveryState(), '/api/invoices');
 
     expect(items).toMatchObject([
       { total: 500, amountDue: 0, status: 'void' },
@@ -39,7 +36,7 @@ describe('GET /api/invoices', () => {
     ['overdue', [100]],
     ['paid', [300]],
   ])('with filter=%s lists the totals %j', async (filter, totals) => {
-    const pages = await readPages(await createInvoicesInEveryState(), '/api/invoices', { filter });
+    const pages = await listPages(await createInvoicesInEveryState(), '/api/invoices', { filter });
 
     expect(pages.flat().map((invoice) => invoice.total)).toEqual(totals);
   });
@@ -52,7 +49,7 @@ describe('GET /api/invoices', () => {
     await addOrder(100);
     store.setNow(now);
 
-    const [items] = await readPages(store, '/api/invoices', { filter: 'overdue' });
+    const [items] = await listPages(store, '/api/invoices', { filter: 'overdue' });
 
     expect(items).toHaveLength(overdueCount);
   });
@@ -64,7 +61,7 @@ describe('GET /api/invoices', () => {
       await Promise.all(Array.from({ length: 33 }, () => addOrder(100)));
       await createOrder(store);
 
-      const pages = await readPages(store, '/api/invoices', { filter, customerId });
+      const pages = await listPages(store, '/api/invoices', { filter, customerId });
 
       expect(pages.map((items) => items.length)).toEqual([30, 3]);
       expect(new Set(pages.flat().map((invoice) => invoice.id)).size).toBe(33);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import * as fc from 'fast-check';
 import type { Test } from 'supertest';
 import { expect, it } from 'vitest';
+import { listPages } from '../../../tests/support/directory-factories.ts';
 import {
   createCustomer,
   createOrder,
@@ -11,7 +12,6 @@ import {
 import {
   getPayment,
   getPaymentTotals,
-  readPages,
   requestAllocation,
   requestAllocationReversal,
   requestCancellation,
@@ -161,8 +161,8 @@ async function expectAgreement(store: TestStore, model: LedgerModel) {
     getMetrics(store),
     getMetrics(store, { period: 'month' }),
     getPaymentTotals(store),
-    readPages(store, '/api/invoices'),
-    readPages(store, '/api/payments'),
+    listPages(store, '/api/invoices'),
+    listPages(store, '/api/payments'),
   ]);
 
   expect({ ...metrics, unapplied }).toMatchObject(model.getTotals());

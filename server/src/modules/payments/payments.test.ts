@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { listPages } from '../../../tests/support/directory-factories.ts';
 import { createOrder, payOrder } from '../../../tests/support/factories.ts';
 import {
   createTestAccount,
   getPaymentTotals,
-  readPages,
   requestVoid,
 } from '../../../tests/support/ledger-factories.ts';
 
@@ -20,15 +20,13 @@ describe('POST /api/payments', () => {
   it('rejects a date after today in the store timezone', async () => {
     const { store, customerId } = await createTestAccount({ now: '2026-10-21T15:00:00Z' });
 
-    const response = await store.finance
-      .post('/api/payments')
-      .send({
-        id: randomUUID(),
-        customerId,
-        amount: 100,
-        method: 'Cash',
-        receivedAt: '2026-10-22T05:00:00Z',
-      });
+    const response = await store.finance.post('/api/payments').send({
+      id: randomUUID(),
+      customerId,
+      amount: 100,
+      method: 'Cash',
+      receivedAt: '2026-10-22T05:00:00Z',
+    });
 
     expect(response.body.fieldErrors).toEqual({ receivedAt: 'must not be after today' });
   });
@@ -53,7 +51,7 @@ describe('GET /api/payments', () => {
     await addPayment(100);
     await addPayment(200, { receivedAt: '2026-10-01T12:00:00Z' });
 
-    const [items] = await readPages(store, '/api/payments');
+    const [items] = await listPages(store, '/api/payments');
 
     expect(items).toMatchObject([{ amount: 100, customerName: 'Ada Tools' }, { amount: 200 }]);
   });
@@ -65,7 +63,7 @@ describe('GET /api/payments', () => {
     await payOrder(store, await addOrder(300));
     await requestVoid(store, await addPayment(400));
 
-    const [items] = await readPages(store, '/api/payments', { filter: 'unassigned' });
+    const [items] = await listPages(store, '/api/payments', { filter: 'unassigned' });
 
     expect(items).toMatchObject([{ assignment: 'partial' }, { assignment: 'unassigned' }]);
   });
@@ -75,7 +73,7 @@ describe('GET /api/payments', () => {
     const payment = await addPayment(100);
     await payOrder(store, await createOrder(store));
 
-    expect(await readPages(store, '/api/payments', { customerId })).toMatchObject([
+    expect(await listPages(store, '/api/payments', { customerId })).toMatchObject([
       [{ id: payment.id }],
     ]);
   });
@@ -84,7 +82,7 @@ describe('GET /api/payments', () => {
     const { store, addPayment } = await createTestAccount();
     await Promise.all(Array.from({ length: 35 }, () => addPayment(100)));
 
-    const pages = await readPages(store, '/api/payments');
+    const pages = await listPages(store, '/api/payments');
 
     expect(pages.map((items) => items.length)).toEqual([30, 5]);
     expect(new Set(pages.flat().map((payment) => payment.id)).size).toBe(35);

@@ -1,11 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { listPages } from '../../../tests/support/directory-factories.ts';
 import {
   changeOrderStatus,
   createOrder,
   payOrder,
   readBody,
 } from '../../../tests/support/factories.ts';
-import { createTestAccount, readPages } from '../../../tests/support/ledger-factories.ts';
+import { createTestAccount } from '../../../tests/support/ledger-factories.ts';
 import { addCalendarDays } from '../../calendar/dates.ts';
 
 describe('receivables', () => {
@@ -36,7 +37,7 @@ describe('receivables', () => {
     expect(await readBody(store.staff.get(`/api/receivables/${customerId}`))).toMatchObject(
       expected,
     );
-    expect(await readPages(store, '/api/receivables')).toMatchObject([[expected]]);
+    expect(await listPages(store, '/api/receivables')).toMatchObject([[expected]]);
   });
 
   it('leave out paid and cancelled orders', async () => {
@@ -45,7 +46,7 @@ describe('receivables', () => {
     await changeOrderStatus(store, await addOrder(1000), 'cancelled');
     store.setNow('2026-10-21T15:00:00Z');
 
-    expect(await readPages(store, '/api/receivables')).toEqual([[]]);
+    expect(await listPages(store, '/api/receivables')).toEqual([[]]);
     expect(await readBody(store.staff.get('/api/receivables/totals'))).toMatchObject({
       amountDue: 0,
       openCount: 0,
@@ -58,7 +59,7 @@ describe('receivables', () => {
     const amounts = Array.from({ length: 33 }, (_, index) => Math.max(100, 2000 - index * 100));
     await Promise.all(amounts.map((subtotal) => createOrder(store, { subtotal })));
 
-    const pages = await readPages(store, '/api/receivables');
+    const pages = await listPages(store, '/api/receivables');
 
     expect(pages).toHaveLength(2);
     expect(pages.flat().map((item) => item.amountDue)).toEqual(amounts);

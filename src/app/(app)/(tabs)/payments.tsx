@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/features/navigation';
-
-export default function PaymentsRoute(): ReactElement {
-  return <TabScreen title="Payments" />;
-}
+export { PaymentsScreen as default } from '@/features/payments';

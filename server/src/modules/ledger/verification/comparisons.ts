@@ -1,11 +1,12 @@
 import { getTableColumns, getTableName, type SQL, sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { OPEN_ORDER_STATUSES } from '../../orders/order-status.ts';
-import { customerSales, dailyTotals, productSales } from '../../rollups/tables.ts';
+import { customerCounts, customerSales, dailyTotals, productSales } from '../../rollups/tables.ts';
 import type { Store } from '../../stores/tables.ts';
 import type { LedgerEntry } from '../tables.ts';
 import type { Comparison } from './compare-rows.ts';
 import {
+  recomputeCustomerCounts,
   recomputeCustomerSales,
   recomputeDailyTotals,
   recomputeProductSales,
@@ -21,6 +22,7 @@ export function listComparisons(store: Store): Comparison[] {
     compareReversalsWithEntries(store),
     compareRollup(store, dailyTotals, recomputeDailyTotals(store)),
     compareRollup(store, customerSales, recomputeCustomerSales(store)),
+    compareRollup(store, customerCounts, recomputeCustomerCounts(store)),
     compareRollup(store, productSales, recomputeProductSales(store)),
     compareReservedStock(store),
   ];
@@ -55,14 +57,14 @@ function compareInvoicesWithOrders(store: Store): Comparison {
   const copiedColumns = sql.raw(copiedNames.join(', '));
   return {
     tableName: 'invoices',
-    columnNames: ['order_id', ...copiedNames, 'issue_date', 'is_void'],
+    columnNames: ['order_id', ...copiedNames, 'issue_date', 'is_void', 'is_storefront_order'],
     keyColumnCount: 1,
     stored: sql`
-      select order_id, ${copiedColumns}, issue_date, voided_at is not null
+      select order_id, ${copiedColumns}, issue_date, voided_at is not null, is_storefront_order
       from invoices where store_id = ${store.id}`,
     expected: sql`
       select id, ${copiedColumns}, (created_at at time zone ${store.timezone})::date,
-        status = 'cancelled'
+        status = 'cancelled', source = 'storefront'
       from orders where store_id = ${store.id}`,
   };
 }

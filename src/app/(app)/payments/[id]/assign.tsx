@@ -1,0 +1,1 @@
+export { AssignPaymentScreen as default } from '@/features/payments';

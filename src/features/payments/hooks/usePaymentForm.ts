@@ -1,0 +1,103 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+
+import { useApiMutation, useClientId } from '@/api';
+import type { CustomerContact, Invoice, Payment, Receivable } from '@/api/generated';
+import {
+  createPaymentMutation,
+  getReceivableOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
+import { useDiscardConfirmation } from '@/components/layout';
+import { PAYMENT_METHODS, useLedgerErrorMessages } from '@/features/ledger';
+import { navigateBack } from '@/features/navigation';
+import { useFormatters } from '@/utils';
+
+import { createPaymentFormSchema, type PaymentValues } from '../paymentFormSchema';
+
+export interface PaymentTarget {
+  customer?: CustomerContact;
+  /** The payment is applied to it at once. */
+  invoice?: Invoice;
+}
+
+interface PaymentFormState {
+  form: UseFormReturn<PaymentValues>;
+  /** What the chosen customer owes. It is not loaded when the target is an invoice. */
+  receivable: Receivable | undefined;
+  isSaving: boolean;
+  submitForm: () => Promise<void>;
+}
+
+function usePrefilledForm({ customer, invoice }: PaymentTarget): UseFormReturn<PaymentValues> {
+  const formatters = useFormatters();
+  const amountDue = invoice?.amountDue;
+  const form = useForm<PaymentValues>({
+    resolver: zodResolver(createPaymentFormSchema(formatters)),
+    defaultValues: {
+      customerId: customer?.id ?? '',
+      customerName: customer?.name ?? '',
+      amount: amountDue,
+      receivedAt: formatters.getToday(),
+      method: PAYMENT_METHODS[0].name,
+      reference: '',
+    },
+  });
+
+  // A cached invoice may be out of date. After a submission the amount stays, so a retry is identical.
+  const { dirtyFields, submitCount } = form.formState;
+  const followsInvoice = !dirtyFields.amount && submitCount === 0;
+  useEffect(() => {
+    if (followsInvoice && amountDue !== undefined)
+      form.resetField('amount', { defaultValue: amountDue });
+  }, [form, followsInvoice, amountDue]);
+
+  return form;
+}
+
+export function usePaymentForm(target: PaymentTarget): PaymentFormState {
+  const invoiceId = target.invoice?.id;
+  const { formatMoney, getToday, toNoonInstant } = useFormatters();
+  const { clientId } = useClientId();
+  const form = usePrefilledForm(target);
+  const { leaveWithoutConfirmation } = useDiscardConfirmation(form.formState.isDirty);
+
+  const customerId = useWatch({ control: form.control, name: 'customerId' });
+  const { data: receivable } = useQuery({
+    ...getReceivableOptions({ path: { customerId } }),
+    enabled: customerId !== '' && !invoiceId,
+  });
+
+  function leaveEditor({ id }: Payment): void {
+    if (invoiceId) navigateBack();
+    else router.replace(receivable?.openCount === 0 ? `/payments/${id}` : `/payments/${id}/assign`);
+  }
+
+  const creation = useApiMutation(createPaymentMutation(), {
+    form,
+    errorMessages: useLedgerErrorMessages(),
+    successMessage: ({ unapplied }) =>
+      invoiceId && unapplied > 0
+        ? `Payment recorded, with ${formatMoney(unapplied)} unapplied`
+        : 'Payment recorded',
+    onSuccess: (payment) => leaveWithoutConfirmation(() => leaveEditor(payment)),
+  });
+
+  const submitForm = form.handleSubmit(({ amount, method, reference, receivedAt }) =>
+    creation.mutate({
+      body: {
+        id: clientId,
+        customerId,
+        invoiceId,
+        amount,
+        method,
+        reference: reference || undefined,
+        receivedAt: receivedAt === getToday() ? undefined : toNoonInstant(receivedAt),
+      },
+    }),
+  );
+
+  return { form, receivable, isSaving: creation.isPending, submitForm };
+}

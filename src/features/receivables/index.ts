@@ -1,0 +1,2 @@
+export { ReceivableScreen } from './screens/ReceivableScreen';
+export { ReceivablesScreen } from './screens/ReceivablesScreen';
