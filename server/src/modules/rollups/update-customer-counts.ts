@@ -5,13 +5,13 @@ import type { CustomerSales } from './tables.ts';
 // `changed_rows` compares each changed row of customer_sales with what it was before its increment.
 // `first_dates` does the same for each customer's first order, which a cancellation or an import of
 // older orders can move.
-const UPDATE_STATEMENT = `
+function buildUpdateStatement(incrementSource: string): string {
+  return `
   with changed_rows as (
     select store_id, customer_id, sales.period, period_start,
       order_count - "orderCount" > 0 as had_orders,
       order_count > 0 as has_orders
-    from json_to_recordset($1) as increment (
-      "storeId" uuid, "customerId" uuid, period period, "periodStart" date, "orderCount" integer)
+    from ${incrementSource}
     cross join lateral (
       select * from customer_sales
       where (store_id, customer_id, period, period_start)
@@ -47,6 +47,10 @@ const UPDATE_STATEMENT = `
   on conflict (store_id, period, period_start) do update set
     customer_count = customer_counts.customer_count + excluded.customer_count,
     new_customer_count = customer_counts.new_customer_count + excluded.new_customer_count`;
+}
+
+const UPDATE_STATEMENT = buildUpdateStatement(`json_to_recordset($1) as increment (
+  "storeId" uuid, "customerId" uuid, period period, "periodStart" date, "orderCount" integer)`);
 
 /** Call it after `increments` were added to `customerSales`, whose row locks it relies on. */
 export async function updateCustomerCounts(
@@ -60,6 +64,19 @@ export async function updateCustomerCounts(
     text: UPDATE_STATEMENT,
     values: [JSON.stringify(changes)],
   });
+}
+
+/** Like `updateCustomerCounts`, for a table that holds one increment per `customerSales` row. */
+export async function updateCustomerCountsFromTable(
+  database: Database,
+  tableName: string,
+): Promise<void> {
+  await database.$client.query(
+    buildUpdateStatement(`(
+    select store_id, customer_id, period, period_start, order_count from ${tableName}
+    where order_count <> 0
+  ) as increment ("storeId", "customerId", period, "periodStart", "orderCount")`),
+  );
 }
 
 /** Returns one increment per row whose order count changes. A payment changes none. */
