@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { createCompany } from '../../../tests/support/directory-factories.ts';
 import { createCustomer, readBody } from '../../../tests/support/factories.ts';
 import { buildQuoteInput, createQuote } from '../../../tests/support/quote-factories.ts';
 import { createTestStore, type TestStore } from '../../../tests/support/test-store.ts';
@@ -28,8 +28,7 @@ describe('GET /api/quotes', () => {
 
   it("filters by the customer's company", async () => {
     const store = await createTestStore();
-    const companyId = randomUUID();
-    await readBody(store.owner.post('/api/companies').send({ id: companyId, name: 'Ada Group' }));
+    const { id: companyId } = await createCompany(store);
     const contact = await createCustomer(store, { companyId });
     await createQuote(store);
     const { id } = await createQuote(store, { customerId: contact.id });

@@ -38,6 +38,15 @@ describe('quote actions', () => {
     });
   });
 
+  it("posts a sent quote in the customer's chat once", async () => {
+    const store = await createTestStore();
+
+    const { id, customerId } = await createQuote(store, {}, ['send', 'send']);
+
+    const { items } = await readBody(store.staff.get(`/api/conversations/${customerId}/messages`));
+    expect(items).toMatchObject([{ quote: { id } }]);
+  });
+
   it.each([
     { earlierActions: [], action: 'accept' },
     { earlierActions: [], action: 'convert' },

@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/features/navigation';
-
-export default function QuotesRoute(): ReactElement {
-  return <TabScreen title="Quotes" />;
-}
+export { QuotesScreen as default } from '@/features/quotes';

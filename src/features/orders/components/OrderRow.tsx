@@ -11,9 +11,15 @@ interface OrderRowProps {
   order: OrderSummary;
   /** Replaces the total, for example with the order's share of a figure. */
   amount?: number;
+  /** Makes the number the title, in a list of one customer's orders. */
+  hidesCustomer?: boolean;
 }
 
-export function OrderRow({ order, amount = order.total }: OrderRowProps): ReactElement {
+export function OrderRow({
+  order,
+  amount = order.total,
+  hidesCustomer,
+}: OrderRowProps): ReactElement {
   const { formatDate, formatMoney } = useFormatters();
   const status = ORDER_STATUSES[order.status];
   const badge = getRowBadge(order);
@@ -24,9 +30,9 @@ export function OrderRow({ order, amount = order.total }: OrderRowProps): ReactE
       icon={status.icon}
       iconLabel={status.label === badge.label ? undefined : status.label}
       tone={isPaidAndOpen ? 'info' : badge.tone}
-      title={order.customerName}
+      title={hidesCustomer ? order.number : order.customerName}
       metadata={joinMetadata(
-        order.number,
+        !hidesCustomer && order.number,
         formatDate(order.createdAt),
         formatCount(order.itemCount, 'item'),
       )}

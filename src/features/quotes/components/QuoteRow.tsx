@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import type { QuoteStatus, QuoteSummary } from '@/api/generated';
 import { RecordRow, type BadgeProps } from '@/components/ui';
-import { joinMetadata, useFormatters, type Formatters } from '@/utils';
+import { formatCount, joinMetadata, useFormatters, type Formatters } from '@/utils';
 
 import { getDisplayedStatus, getExpiryBadge, isOpenStatus, QUOTE_STATUSES } from '../quoteStatuses';
 
@@ -11,6 +11,8 @@ interface QuoteRowProps {
   quote: QuoteSummary;
   /** The row is under a heading that names its status. */
   isGrouped?: boolean;
+  /** Makes the number the title, in a list of one customer's quotes. */
+  hidesCustomer?: boolean;
 }
 
 function getStatusBadge(status: QuoteStatus, isGrouped: boolean): BadgeProps | undefined {
@@ -28,7 +30,7 @@ function describeDate(
   return `created ${formatInlineDate(quote.createdAt)}`;
 }
 
-export function QuoteRow({ quote, isGrouped = false }: QuoteRowProps): ReactElement {
+export function QuoteRow({ quote, isGrouped = false, hidesCustomer }: QuoteRowProps): ReactElement {
   const formatters = useFormatters();
   const daysLeft = formatters.countDaysFromToday(quote.expiresAt);
   const status = getDisplayedStatus(quote.status, daysLeft);
@@ -41,8 +43,11 @@ export function QuoteRow({ quote, isGrouped = false }: QuoteRowProps): ReactElem
       icon={expiryBadge ? 'hourglass-outline' : icon}
       iconLabel={badge?.label === label ? undefined : label}
       tone={expiryBadge ? 'warning' : tone}
-      title={quote.customerName}
-      metadata={joinMetadata(quote.number, describeDate(quote, status, formatters))}
+      title={hidesCustomer ? quote.number : quote.customerName}
+      metadata={joinMetadata(
+        hidesCustomer ? formatCount(quote.itemCount, 'item') : quote.number,
+        describeDate(quote, status, formatters),
+      )}
       badge={badge}
       amount={quote.total}
       onPress={() => router.push(`/quotes/${quote.id}`)}

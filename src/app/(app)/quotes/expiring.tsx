@@ -1,0 +1,1 @@
+export { ExpiringQuotesScreen as default } from '@/features/quotes';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { useOfflineReason } from '@/api';
+import type { Order } from '@/api/generated';
+import { ActionBar } from '@/components/layout';
+import { ActionSheet, Button } from '@/components/ui';
+import { usePermissions } from '@/features/auth';
+import { RecordPaymentButton } from '@/features/ledger';
+import { useDisclosure } from '@/hooks';
+
+import { useStatusChange } from '../hooks/useStatusChange';
+import { openReorder } from '../orderActions';
+
+export function OrderActionBar({ order }: { order: Order }): ReactElement {
+  const { canManagePayments } = usePermissions();
+  const { statusActions, isPending } = useStatusChange(order);
+  const statusSheet = useDisclosure();
+  const offlineReason = useOfflineReason('change this order');
+  const canRecordPayment = canManagePayments && order.amountDue > 0;
+
+  const reorderButton = (
+    <Button variant="secondary" label="Reorder" onPress={() => openReorder(order)} />
+  );
+  if (statusActions.length === 0) return <ActionBar>{reorderButton}</ActionBar>;
+
+  return (
+    <>
+      <ActionBar disabledReason={offlineReason}>
+        {!canRecordPayment && reorderButton}
+        <Button
+          variant={canRecordPayment ? 'secondary' : 'primary'}
+          label="Change status"
+          loading={isPending}
+          disabled={offlineReason !== undefined}
+          onPress={statusSheet.open}
+        />
+        {canRecordPayment && (
+          <RecordPaymentButton customerId={order.customerId} invoiceId={order.invoiceId} />
+        )}
+      </ActionBar>
+      <ActionSheet
+        isOpen={statusSheet.isOpen}
+        onClose={statusSheet.close}
+        title="Change status to"
+        actions={statusActions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+
+import { useApiMutation, useOfflineReason, type ErrorMessages } from '@/api';
+import {
+  acceptQuote,
+  cancelQuote,
+  convertQuote,
+  sendQuote,
+  type Quote,
+  type QuoteAction,
+} from '@/api/generated';
+
+import { useShareQuote } from './useShareQuote';
+
+const TRANSITIONS = {
+  send: { sendRequest: sendQuote, successMessage: 'Quote sent' },
+  accept: { sendRequest: acceptQuote, successMessage: 'Quote accepted' },
+  convert: { sendRequest: convertQuote, successMessage: 'Order created' },
+  cancel: { sendRequest: cancelQuote, successMessage: 'Quote cancelled' },
+};
+
+const ERROR_MESSAGES: ErrorMessages = {
+  quote_expired: 'This quote has expired. Duplicate it to offer it again.',
+  stale_version: 'Someone else just edited this quote. Check it and try again.',
+  invalid_transition: "Someone else just changed this quote's status.",
+  location_inactive: 'That location is no longer active. Choose another.',
+};
+
+interface Transition {
+  action: keyof typeof TRANSITIONS;
+  /** For `convert`: where the order reserves stock. */
+  locationId?: string;
+}
+
+interface QuoteActions {
+  isPermitted: (action: QuoteAction) => boolean;
+  applyTransition: (transition: Transition) => void;
+  pendingAction: Transition['action'] | undefined;
+  offlineReason: string | undefined;
+  openEditor: () => void;
+  openDuplicate: () => void;
+}
+
+export function useQuoteActions({ id, version, permittedActions }: Quote): QuoteActions {
+  const shareQuote = useShareQuote();
+  const offlineReason = useOfflineReason('change this quote');
+
+  // With `version`, the server refuses to act on content that this user has not seen.
+  async function requestTransition({ action, locationId }: Transition): Promise<Quote> {
+    const options = { path: { id }, body: { version, locationId }, throwOnError: true as const };
+    return (await TRANSITIONS[action].sendRequest(options)).data;
+  }
+
+  const { mutate, isPending, variables } = useApiMutation(
+    { mutationFn: requestTransition },
+    {
+      errorMessages: ERROR_MESSAGES,
+      successMessage: (_quote, { action }) => TRANSITIONS[action].successMessage,
+      onSuccess: (quote, { action }) => {
+        if (action === 'send') void shareQuote(quote);
+      },
+    },
+  );
+
+  return {
+    isPermitted: (action) => permittedActions.includes(action),
+    applyTransition: mutate,
+    pendingAction: isPending ? variables.action : undefined,
+    offlineReason,
+    openEditor: () => router.push(`/quotes/${id}/edit`),
+    openDuplicate: () => router.push({ pathname: '/quotes/new', params: { duplicateId: id } }),
+  };
+}
