@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PagingFooter, type Paging } from './PagingFooter';
@@ -22,6 +22,8 @@ export interface ListBodyProps<Item> extends BodyOptions {
   /** Fills the space under `header` while `items` is empty: a skeleton, EmptyState or ErrorState. */
   emptyState?: ReactNode;
   paging?: Paging;
+  /** The list scrolls to its top when this changes, for example with the search text. */
+  scrollResetKey?: string;
 }
 
 function RowSeparator(): ReactElement {
@@ -32,6 +34,10 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactElement {
   const { items, renderItem, getKey, getItemType, header, footer, emptyState, paging } = props;
   const bodyProps = useBodyProps(props);
   const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [props.scrollResetKey]);
 
   function loadNextPage(): void {
     if (paging?.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError) {

@@ -31,7 +31,7 @@ export function CompanyList({ list, query }: CompanyListProps): ReactElement {
   return (
     <>
       <PagedListBody
-        key={query}
+        scrollResetKey={query}
         list={list}
         getKey={(company) => company.id}
         renderItem={(company) => (

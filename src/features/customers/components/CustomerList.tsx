@@ -45,7 +45,7 @@ export function CustomerList({ list, query }: CustomerListProps): ReactElement {
   return (
     <>
       <PagedListBody
-        key={query}
+        scrollResetKey={query}
         list={customers}
         getKey={(customer) => customer.id}
         renderItem={(customer) => (

@@ -8,10 +8,15 @@ import { RecordSection } from './RecordSection';
 
 interface RecentDocumentsProps {
   documents: Pick<Customer, 'recentQuotes' | 'recentOrders'>;
+  hidesCustomer?: boolean;
   onSeeAllOrders?: () => void;
 }
 
-export function RecentDocuments({ documents, onSeeAllOrders }: RecentDocumentsProps): ReactElement {
+export function RecentDocuments({
+  documents,
+  hidesCustomer,
+  onSeeAllOrders,
+}: RecentDocumentsProps): ReactElement {
   const { recentQuotes, recentOrders } = documents;
   const seeAllAction = onSeeAllOrders && {
     label: 'See all',
@@ -23,7 +28,7 @@ export function RecentDocuments({ documents, onSeeAllOrders }: RecentDocumentsPr
     <>
       <RecordSection title="Recent quotes" emptyText="No quotes yet">
         {recentQuotes.map((quote) => (
-          <QuoteRow key={quote.id} quote={quote} />
+          <QuoteRow key={quote.id} quote={quote} hidesCustomer={hidesCustomer} />
         ))}
       </RecordSection>
       <RecordSection
@@ -32,7 +37,7 @@ export function RecentDocuments({ documents, onSeeAllOrders }: RecentDocumentsPr
         action={recentOrders.length > 0 ? seeAllAction : undefined}
       >
         {recentOrders.map((order) => (
-          <OrderRow key={order.id} order={order} />
+          <OrderRow key={order.id} order={order} hidesCustomer={hidesCustomer} />
         ))}
       </RecordSection>
     </>

@@ -25,7 +25,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
         onPressBalance={() => router.push(`/receivables/${customer.id}`)}
       />
       <ContactCard customer={customer} />
-      <RecentDocuments documents={customer} onSeeAllOrders={openOrders} />
+      <RecentDocuments documents={customer} hidesCustomer onSeeAllOrders={openOrders} />
     </>
   );
 }

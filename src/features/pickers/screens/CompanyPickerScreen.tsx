@@ -39,7 +39,7 @@ export function CompanyPickerScreen(): ReactElement {
       list={companies}
     >
       <PagedListBody
-        key={query}
+        scrollResetKey={query}
         list={companies}
         getKey={(company) => company.id}
         renderItem={(company) => (

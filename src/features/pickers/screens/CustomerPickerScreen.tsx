@@ -60,7 +60,7 @@ export function CustomerPickerScreen(): ReactElement {
       list={customers}
     >
       <PagedListBody
-        key={query}
+        scrollResetKey={query}
         list={customers}
         getKey={(customer) => customer.id}
         renderItem={(customer) => (

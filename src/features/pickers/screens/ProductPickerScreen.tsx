@@ -70,7 +70,7 @@ export function ProductPickerScreen(): ReactElement {
       list={products}
     >
       <PagedListBody
-        key={query}
+        scrollResetKey={query}
         list={products}
         getKey={(product) => product.id}
         renderItem={(product) =>
@@ -82,7 +82,7 @@ export function ProductPickerScreen(): ReactElement {
         }
         header={
           products.items.length > 0 && (
-            <SectionHeader title={query ? 'Results' : 'Recent first'} action={modeAction} />
+            <SectionHeader title={query ? 'Results' : 'Recently used'} action={modeAction} />
           )
         }
         emptyState={query ? <NoResultsState query={query} /> : <NoProductsState />}

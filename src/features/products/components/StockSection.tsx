@@ -48,7 +48,7 @@ export function StockSection({ product }: { product: ListedProduct }): ReactElem
         <Card padded>
           <Text tone="muted">
             {available === null
-              ? "This product's stock isn't counted, so it can always be ordered."
+              ? "Orders don't reserve or deduct this product's stock."
               : 'Stock per location will appear when you reconnect.'}
           </Text>
         </Card>

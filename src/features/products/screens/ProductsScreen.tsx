@@ -79,7 +79,7 @@ export function ProductsScreen(): ReactElement {
         />
       </Toolbar>
       <PagedListBody
-        key={`${filter}:${query}`}
+        scrollResetKey={`${filter}:${query}`}
         list={products}
         getKey={(product) => product.id}
         renderItem={(product) => (
