@@ -1,3 +1,4 @@
+CREATE TYPE "public"."external_record_type" AS ENUM('product', 'stock_level', 'customer', 'order', 'payment', 'failed_payment', 'refund', 'lookup_key');--> statement-breakpoint
 CREATE TYPE "public"."integration_kind" AS ENUM('storefront_api', 'site_analytics', 'customer_portal');--> statement-breakpoint
 CREATE TYPE "public"."integration_status" AS ENUM('ok', 'error');--> statement-breakpoint
 CREATE TYPE "public"."ledger_entry_type" AS ENUM('allocation', 'allocation_reversal', 'payment_refund', 'payment_void', 'order_refund', 'write_off', 'write_off_reversal');--> statement-breakpoint
@@ -97,6 +98,30 @@ CREATE TABLE "customers" (
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "customers_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "external_order_states" (
+	"store_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"reported_status" "order_status",
+	"reported_paid_amount" bigint NOT NULL,
+	"itemized_paid_amount" bigint NOT NULL,
+	"reported_refunded_amount" bigint NOT NULL,
+	"itemized_refunded_amount" bigint NOT NULL,
+	"payment_ids" uuid[] NOT NULL,
+	CONSTRAINT "external_order_states_store_id_order_id_pk" PRIMARY KEY("store_id","order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "external_versions" (
+	"store_id" uuid NOT NULL,
+	"record_type" "external_record_type" NOT NULL,
+	"key_hash" text COLLATE "C" NOT NULL,
+	"record_id" uuid,
+	"updated_at" timestamp (3) with time zone,
+	"content_hashes" text[] DEFAULT '{}' NOT NULL,
+	"order_id" uuid,
+	"amount" bigint,
+	CONSTRAINT "external_versions_store_id_record_type_key_hash_pk" PRIMARY KEY("store_id","record_type","key_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "request_hashes" (
@@ -280,7 +305,6 @@ CREATE TABLE "orders" (
 	"location_id" uuid,
 	"quote_id" uuid,
 	"external_id" text,
-	"external_updated_at" timestamp (3) with time zone,
 	CONSTRAINT "orders_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "orders_total" CHECK ("orders"."source" <> 'app' or ("orders"."discount_amount" between 0 and "orders"."subtotal" and "orders"."total" = "orders"."subtotal" - "orders"."discount_amount" + "orders"."shipping_amount" + "orders"."tax"))
 );
@@ -523,6 +547,9 @@ ALTER TABLE "unread_messages" ADD CONSTRAINT "unread_messages_store_id_user_id_u
 ALTER TABLE "companies" ADD CONSTRAINT "companies_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_store_id_company_id_companies_store_id_id_fk" FOREIGN KEY ("store_id","company_id") REFERENCES "public"."companies"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "external_order_states" ADD CONSTRAINT "external_order_states_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "external_order_states" ADD CONSTRAINT "external_order_states_store_id_order_id_orders_store_id_id_fk" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "external_versions" ADD CONSTRAINT "external_versions_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_hashes" ADD CONSTRAINT "request_hashes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './database.ts';
@@ -42,15 +42,37 @@ export async function upsertRows<Table extends PgTable>(
     do update set ${joinWithCommas(assignments)}`);
 }
 
-function buildInsert(table: PgTable, rows: object[]): SQL {
+/**
+ * Sets the given columns of the rows with the same `storeId` and `id`. Unlike `upsertRows`, it does
+ * not block foreign key checks on a row whose unique columns keep their values.
+ */
+export async function updateRows<Table extends PgTable>(
+  database: Database,
+  table: Table,
+  rows: (Partial<Row<Table>> & { storeId: string; id: string })[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const assignments = listColumnNames(table, rows).map(
+    (name) => sql`${toIdentifier(name)} = source.${sql.identifier(name)}`,
+  );
+  await database.execute(sql`
+    update ${table} set ${joinWithCommas(assignments)} from ${buildRowSource(table, rows)}
+    where ${table}.store_id = source."storeId" and ${table}.id = source.id`);
+}
+
+/** `target` is another table with the columns of `table`, such as a temporary one. */
+export function buildInsert(table: PgTable, rows: object[], target: SQLWrapper = table): SQL {
+  return sql`
+    insert into ${target} (${joinWithCommas(listColumnNames(table, rows).map(toIdentifier))})
+    select * from ${buildRowSource(table, rows)}`;
+}
+
+function buildRowSource(table: PgTable, rows: object[]): SQL {
   const names = listColumnNames(table, rows);
   const definitions = Object.entries(getTableColumns(table))
     .filter(([name]) => names.includes(name))
     .map(([name, column]) => `"${name}" ${column.getSQLType()}`);
-  return sql`
-    insert into ${table} (${joinWithCommas(names.map(toIdentifier))})
-    select * from json_to_recordset(${JSON.stringify(rows)})
-      as source (${sql.raw(definitions.join(', '))})`;
+  return sql`json_to_recordset(${JSON.stringify(rows)}) as source (${sql.raw(definitions.join(', '))})`;
 }
 
 function listColumnNames(table: PgTable, [firstRow = {}]: object[]): string[] {

@@ -3,6 +3,7 @@ import { DatabaseError } from 'pg';
 const SQL_STATES = {
   uniqueViolation: '23505',
   deadlock: '40P01',
+  lockTimeout: '55P03',
   unknownDatabase: '3D000',
   unknownTable: '42P01',
 } as const;

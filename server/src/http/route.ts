@@ -10,6 +10,9 @@ export interface Access<Context> {
   securityScheme?: string;
   roles?: readonly string[];
   authorize: (request: Request, dependencies: Dependencies) => Context | Promise<Context>;
+  /** Run after authorization, before the response is sent. */
+  onSuccess?(context: Context): Promise<void>;
+  onFailure?(context: Context, request: Request, error: unknown): Promise<void>;
 }
 
 export interface Exchange {
@@ -75,9 +78,18 @@ export function defineRoute<Context, Params, Query, Body, Result = void>(
   const { handle, bodyFormat = jsonFormat, ...contract } = definition;
 
   async function serve(exchange: Exchange): Promise<void> {
-    const { request, response, dependencies } = exchange;
     // Authorization comes first, so that the body of a rejected request is never read.
-    const context = await contract.access.authorize(request, dependencies);
+    const context = await contract.access.authorize(exchange.request, exchange.dependencies);
+    try {
+      await serveAuthorized(exchange, context);
+    } catch (error) {
+      await contract.access.onFailure?.(context, exchange.request, error);
+      throw error;
+    }
+  }
+
+  async function serveAuthorized(exchange: Exchange, context: Context): Promise<void> {
+    const { request, response } = exchange;
     const params = parseDeclaredInput(contract.params, request.params, 'params');
     const query = parseDeclaredInput(contract.query, request.query, 'query');
     const rawBody = contract.body && (await bodyFormat.readBody(exchange));
@@ -85,6 +97,7 @@ export function defineRoute<Context, Params, Query, Body, Result = void>(
 
     response.status(contract.status ?? 200).set('Cache-Control', 'no-store');
     const result = await handle({ ...exchange, context, params, query, body });
+    await contract.access.onSuccess?.(context);
     if (contract.response) response.json(contract.response.parse(result));
     else if (!contract.responseContentType) response.end();
   }

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../dependencies.ts';
 import { STOREFRONT_BASE_PATH } from '../storefront/base-path.ts';
+import { buildScriptTag } from '../traffic/analytics-script.ts';
 import type { IntegrationDetail } from './schemas.ts';
 import type { Integration } from './tables.ts';
 
@@ -8,7 +9,7 @@ export function describeIntegration<Row extends Integration>(
   integration: Row,
   { configuration: { publicUrl } }: Dependencies,
 ): Row & IntegrationDetail {
-  const { kind, lastErrorAt } = integration;
+  const { kind, publicKey, lastErrorAt } = integration;
   return {
     ...integration,
     lastError: lastErrorAt && {
@@ -18,6 +19,6 @@ export function describeIntegration<Row extends Integration>(
       request: integration.lastErrorRequest ?? '',
     },
     apiBaseUrl: kind === 'storefront_api' ? `${publicUrl}${STOREFRONT_BASE_PATH}` : null,
-    scriptTag: null,
+    scriptTag: publicKey && buildScriptTag(publicUrl, publicKey),
   };
 }

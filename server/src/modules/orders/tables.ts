@@ -45,8 +45,6 @@ export const orders = pgTable(
     locationId: uuid(),
     quoteId: uuid(),
     externalId: text(),
-    /** When the storefront last changed the order. An older delivery is ignored. */
-    externalUpdatedAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.storeId, table.id] }),
