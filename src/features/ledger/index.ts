@@ -8,6 +8,7 @@ export { RecordPaymentButton } from './components/RecordPaymentButton';
 export { ReversalLink } from './components/ReversalLink';
 export { TotalsCard } from './components/TotalsCard';
 export { UnappliedPayments } from './components/UnappliedPayments';
+export { LEDGER_ENTRY_APPEARANCES } from './entryAppearances';
 export { describeUnappliedLimit, useLedgerErrorMessages } from './hooks/useLedgerErrorMessages';
 export {
   openAssignment,

@@ -37,7 +37,7 @@ function WriteOffRow({
             confirmation={{
               title: 'Reverse this write-off?',
               message: `${amount} will be due on ${invoice.number} again, and count in total sales.`,
-              confirmLabel: 'Reverse',
+              confirmLabel: 'Reverse write-off',
             }}
             successMessage="Write-off reversed"
             saveReversal={() => reverseWriteOff({ path: { id: writeOff.id } })}

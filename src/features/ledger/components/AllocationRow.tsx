@@ -30,7 +30,7 @@ export function AllocationRow({ allocation, ...rowProps }: AllocationRowProps): 
             confirmation={{
               title: `Unassign ${amount}?`,
               message: `It will be due on ${invoiceNumber} again, and you can assign the money elsewhere.`,
-              confirmLabel: 'Unassign',
+              confirmLabel: 'Unassign payment',
             }}
             successMessage="Payment unassigned"
             saveReversal={() => reverseAllocation({ path: { id } })}

@@ -1,27 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { LedgerEntry, LedgerEntryType } from '@/api/generated';
+import type { LedgerEntry } from '@/api/generated';
 import { SectionHeader, Timeline, type TimelineEntry } from '@/components/ui';
 import { joinMetadata, useFormatters } from '@/utils';
 
-interface EntryAppearance extends Pick<TimelineEntry, 'icon' | 'tone'> {
-  /** Follows the amount: "$40.00 refunded". */
-  outcome: string;
-}
-
-const ENTRY_APPEARANCES: Record<LedgerEntryType, EntryAppearance> = {
-  allocation: { icon: 'checkmark-circle-outline', tone: 'success', outcome: 'assigned' },
-  allocation_reversal: { icon: 'arrow-undo-outline', tone: 'neutral', outcome: 'unassigned' },
-  payment_refund: { icon: 'return-down-back-outline', tone: 'warning', outcome: 'refunded' },
-  payment_void: { icon: 'close-circle-outline', tone: 'danger', outcome: 'voided' },
-  order_refund: { icon: 'return-down-back-outline', tone: 'warning', outcome: 'refunded' },
-  write_off: { icon: 'remove-circle-outline', tone: 'warning', outcome: 'written off' },
-  write_off_reversal: {
-    icon: 'arrow-undo-outline',
-    tone: 'neutral',
-    outcome: 'write-off reversed',
-  },
-};
+import { LEDGER_ENTRY_APPEARANCES } from '../entryAppearances';
 
 interface HistorySectionProps {
   entries: LedgerEntry[];
@@ -42,7 +25,7 @@ export function HistorySection({
   const { formatDateTime, formatMoney } = useFormatters();
 
   const ledgerEntries = entries.map((entry): TimelineEntry => {
-    const { outcome, ...appearance } = ENTRY_APPEARANCES[entry.type];
+    const { outcome, ...appearance } = LEDGER_ENTRY_APPEARANCES[entry.type];
     return {
       ...appearance,
       key: entry.id,
