@@ -152,7 +152,7 @@ describe('receivables', () => {
     await addOrder(1500);
     await renderApp({ store, path: '/receivables' });
 
-    await pressControl('Ada Tools, owes $75.00, 2 invoices · 45 days late');
+    await pressControl('Ada Tools, owes $75.00, Up to 45 days late');
 
     expect(await screen.findByRole('button', { name: /INV-1001.*45 days late/ })).toBeVisible();
     expect(screen.getByText(/2 open invoices · \$60\.00.overdue/)).toBeVisible();

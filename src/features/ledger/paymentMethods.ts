@@ -4,7 +4,7 @@ import type { IconName } from '@/components/ui';
 export const PAYMENT_METHODS = [
   { name: 'Bank transfer', icon: 'business-outline' },
   { name: 'Card', icon: 'card-outline' },
-  { name: 'Check', icon: 'create-outline' },
+  { name: 'Check', icon: 'cash-outline' },
   { name: 'Cash', icon: 'cash-outline' },
   { name: 'Other', icon: 'wallet-outline' },
 ] as const;

@@ -41,6 +41,7 @@ export function InvoiceOverview({ invoice }: { invoice: Invoice }): ReactElement
       <Card>
         <CardSection>
           <AmountHeader
+            label={invoice.amountDue > 0 ? 'Outstanding' : 'Invoiced'}
             amount={invoice.amountDue || invoice.total}
             badge={getInvoiceBadge(invoice)}
             metadata={

@@ -7,12 +7,20 @@ import { joinMetadata, useFormatters } from '@/utils';
 
 import { describeLateness, getInvoiceBadge } from '../invoiceStatuses';
 
-export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+interface InvoiceRowProps {
+  invoice: InvoiceSummary;
+  /** For one customer's list, where the number is the title. */
+  hidesCustomer?: boolean;
+}
+
+export function InvoiceRow({ invoice, hidesCustomer = false }: InvoiceRowProps): ReactElement {
   const { id, number, customerName, dueDate, daysOverdue, total, amountDue } = invoice;
   const { formatInlineDate, formatMoney, formatRelativeDays } = useFormatters();
 
   const badge = getInvoiceBadge(invoice);
-  const metadata = joinMetadata(number, `due ${formatInlineDate(dueDate)}`);
+  const [title, metadata] = hidesCustomer
+    ? [number, `Due ${formatInlineDate(dueDate)}`]
+    : [customerName, joinMetadata(number, `due ${formatInlineDate(dueDate)}`)];
   const balance = `${formatMoney(amountDue)} due`;
   const lateness = daysOverdue > 0 && describeLateness(daysOverdue);
 
@@ -20,7 +28,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
     <RecordRow
       icon="reader-outline"
       tone={badge.tone}
-      title={customerName}
+      title={title}
       metadata={metadata}
       badge={badge}
       amount={total}
@@ -39,14 +47,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
           </SplitLine>
         )
       }
-      accessibilityLabel={[
-        customerName,
-        metadata,
-        badge.label,
-        formatMoney(total),
-        balance,
-        lateness,
-      ]
+      accessibilityLabel={[title, metadata, badge.label, formatMoney(total), balance, lateness]
         .filter(Boolean)
         .join(', ')}
       onPress={() => openInvoice(id)}

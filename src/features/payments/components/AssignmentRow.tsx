@@ -48,7 +48,7 @@ export function AssignmentRow({
           <MoneyField compact control={control} name={fieldName} label={`Amount for ${number}`} />
         }
       />
-      <View className="-mt-1.5 items-end px-3.5 pb-2">
+      <View className="-mt-1 items-end px-3.5 pb-2">
         {amount === amountDue && <MetadataText tone="success">Will be paid in full</MetadataText>}
         {amount > 0 && amount < amountDue && (
           <MetadataText>{`${formatMoney(amountDue - amount)} will remain due`}</MetadataText>

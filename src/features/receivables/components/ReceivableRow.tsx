@@ -7,7 +7,7 @@ import { Avatar, Card, IconButton, MetadataText, Money, Row } from '@/components
 import { usePermissions } from '@/features/auth';
 import { describeLateness } from '@/features/invoices';
 import { ContactButtons, openPaymentEditor } from '@/features/ledger';
-import { formatCount, joinMetadata, useFormatters } from '@/utils';
+import { formatCount, useFormatters } from '@/utils';
 
 import { AgingBar } from './AgingBar';
 
@@ -16,10 +16,9 @@ export function ReceivableRow({ receivable }: { receivable: ReceivableSummary })
   const { canManagePayments } = usePermissions();
   const { formatMoney } = useFormatters();
   const isOverdue = overdueAmount > 0;
-  const subtitle = joinMetadata(
-    formatCount(openCount, 'invoice'),
-    isOverdue && describeLateness(daysOverdue),
-  );
+  const subtitle = isOverdue
+    ? `Up to ${describeLateness(daysOverdue)}`
+    : formatCount(openCount, 'open invoice');
 
   return (
     <Card>

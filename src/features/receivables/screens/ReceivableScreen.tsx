@@ -67,7 +67,7 @@ export function ReceivableScreen(): ReactElement {
               list={query.isError && invoices.data ? { ...invoices, error: null } : invoices}
               relatedQueries={[query]}
               getKey={(invoice) => invoice.id}
-              renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
+              renderItem={(invoice) => <InvoiceRow hidesCustomer invoice={invoice} />}
               header={<ReceivableOverview receivable={receivable} />}
               emptyState={
                 <EmptyState
