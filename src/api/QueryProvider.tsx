@@ -1,4 +1,4 @@
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
@@ -31,9 +31,7 @@ export function QueryProvider({ session, children }: QueryProviderProps): ReactE
 
   useEffect(() => {
     focusManager.setEventListener(subscribeToAppState);
-    onlineManager.setEventListener((setOnline) =>
-      monitorConnectivity({ baseUrl, networkStatus, setOnline }),
-    );
+    return monitorConnectivity(baseUrl, networkStatus);
   }, [baseUrl, networkStatus]);
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { isAxiosError, isCancel } from 'axios';
 
 import type { NetworkStatus } from '@/services';
@@ -10,12 +10,6 @@ import { client } from './generated/client.gen';
 
 const PROBE_TIMEOUT_MS = 8_000;
 const MAX_PROBE_DELAY_MS = 5_000;
-
-interface ConnectivityOptions {
-  baseUrl: string;
-  networkStatus: NetworkStatus;
-  setOnline: (isOnline: boolean) => void;
-}
 
 function isServerReachable(baseUrl: string, signal: AbortSignal): Promise<boolean> {
   return checkHealth({ baseURL: baseUrl, timeout: PROBE_TIMEOUT_MS, signal }).then(
@@ -37,8 +31,7 @@ function subscribeToConnectionErrors(listener: () => void): () => void {
  * Reports offline while the device has no network or the server does not answer. One failed
  * request is not an outage, so it only starts a health probe, which repeats until it succeeds.
  */
-export function monitorConnectivity(options: ConnectivityOptions): () => void {
-  const { baseUrl, networkStatus, setOnline } = options;
+export function monitorConnectivity(baseUrl: string, networkStatus: NetworkStatus): () => void {
   let hasNetwork = true;
   let activeProbe: AbortController | null = null;
   let probeTimer: ReturnType<typeof setTimeout> | undefined;
@@ -61,16 +54,16 @@ export function monitorConnectivity(options: ConnectivityOptions): () => void {
       const delayMs = Math.min(getBackoffDelayMs(failureCount + 1), MAX_PROBE_DELAY_MS);
       probeTimer = setTimeout(() => void probeServer(failureCount + 1), delayMs);
     }
-    setOnline(isReachable);
+    onlineManager.setOnline(isReachable);
   }
 
-  setOnline(true);
+  onlineManager.setOnline(true);
   const subscriptions = [
     networkStatus.subscribe((isConnected) => {
       if (isConnected !== hasNetwork) {
         hasNetwork = isConnected;
         stopProbing();
-        setOnline(isConnected);
+        onlineManager.setOnline(isConnected);
       } else if (activeProbe) void probeServer();
     }),
     subscribeToConnectionErrors(() => {

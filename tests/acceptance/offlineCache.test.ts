@@ -73,7 +73,7 @@ describe('a signed-in launch', () => {
   test('draws Overview from the cache before any response', async () => {
     const { store, proxy } = await createStoreWithOrder();
     const app = await renderApp({ store });
-    await waitUntilCached('getMetrics');
+    await waitUntilCached('getOverview');
 
     proxy.setFaultRule(() => 'holdRequest');
     await app.restart();

@@ -1,5 +1,5 @@
 import { onlineManager, QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { Button, Text, TextField } from '@/components/ui';
@@ -13,15 +13,17 @@ import { useApiMutation } from './useApiMutation';
 interface FormProps {
   mutationFn: () => Promise<unknown>;
   queryFn: () => Promise<string>;
+  onSuccess: () => void;
 }
 
-function AssignForm({ mutationFn, queryFn }: FormProps) {
+function AssignForm({ mutationFn, queryFn, onSuccess }: FormProps) {
   const { data: status } = useQuery({ queryKey: ['status'], queryFn });
   const form = useForm({ defaultValues: { amount: '50' } });
   const { mutate } = useApiMutation(
     { mutationFn },
     {
       form,
+      onSuccess,
       successMessage: 'Payment assigned',
       errorMessages: { exceeds_unapplied: ({ unapplied }) => `Only ${unapplied} is left.` },
     },
@@ -37,12 +39,13 @@ function AssignForm({ mutationFn, queryFn }: FormProps) {
 
 async function renderForm(mutationFn: jest.Mock, queryFn = jest.fn().mockResolvedValue('Open')) {
   const queryClient = createQueryClient();
+  const onSuccess = jest.fn();
   await renderComponent(
     <QueryClientProvider client={queryClient}>
-      <AssignForm mutationFn={mutationFn} queryFn={queryFn} />
+      <AssignForm mutationFn={mutationFn} queryFn={queryFn} onSuccess={onSuccess} />
     </QueryClientProvider>,
   );
-  return queryClient;
+  return { queryClient, onSuccess };
 }
 
 function createFailingWrite(status: number, body: object) {
@@ -79,7 +82,7 @@ it('restarts a first fetch that began before the write', async () => {
 it('fails while offline and sends nothing on reconnect', async () => {
   const write = jest.fn();
   onlineManager.setOnline(false);
-  const queryClient = await renderForm(write);
+  const { queryClient } = await renderForm(write);
 
   await pressControl('Assign');
   await screen.findByText(/Can't reach your store/);
@@ -88,6 +91,18 @@ it('fails while offline and sends nothing on reconnect', async () => {
 
   expect(await screen.findByText('Open')).toBeVisible();
   expect(write).not.toHaveBeenCalled();
+});
+
+it('skips onSuccess when the screen closed before the response', async () => {
+  const response = Promise.withResolvers<void>();
+  const { queryClient, onSuccess } = await renderForm(jest.fn(() => response.promise));
+  await pressControl('Assign');
+
+  await screen.unmount();
+  response.resolve();
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(onSuccess).not.toHaveBeenCalled();
 });
 
 it('describes a 403 as a limit of the role', async () => {

@@ -5,6 +5,7 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useFeedback } from '@/components/ui';
@@ -19,7 +20,7 @@ interface ApiMutationOptions<
   Values extends FieldValues,
 > extends ErrorFeedbackOptions<Values> {
   successMessage?: string | ((data: Data, variables: Variables) => string);
-  /** Runs after the mounted screens have refetched. */
+  /** Runs after the mounted screens have refetched, unless the caller unmounted before the response. */
   onSuccess?: (data: Data, variables: Variables) => void;
   /** Replaces the default error feedback; call `showDefaultFeedback` for the remaining cases. */
   onError?: (error: unknown, showDefaultFeedback: () => void) => void;
@@ -34,6 +35,14 @@ export function useApiMutation<Data, Failure, Variables, Values extends FieldVal
   const queryClient = useQueryClient();
   const { showSuccess } = useFeedback();
   const showErrorFeedback = useErrorFeedback(options);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   return useMutation({
     ...generatedOptions,
@@ -41,16 +50,18 @@ export function useApiMutation<Data, Failure, Variables, Values extends FieldVal
       if (!onlineManager.isOnline()) throw new RequestError(createApiError('network'));
     },
     onSuccess: async (data, variables) => {
+      // Read before the refetch, whose new data may itself unmount the caller.
+      const wasMounted = isMountedRef.current;
       await invalidateServerData(queryClient);
       const message =
         typeof successMessage === 'function' ? successMessage(data, variables) : successMessage;
       if (message) showSuccess(message);
-      onSuccess?.(data, variables);
+      if (wasMounted) onSuccess?.(data, variables);
     },
     onError: (error) => {
       // A conflict means that the screen is out of date, and a lost response may hide a commit.
       void invalidateServerData(queryClient);
-      if (onError) onError(error, () => showErrorFeedback(error));
+      if (onError && isMountedRef.current) onError(error, () => showErrorFeedback(error));
       else showErrorFeedback(error);
     },
   });

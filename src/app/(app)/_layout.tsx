@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 
 import { useIsLaunchComplete } from '@/api';
 import { SessionProvider, useProfileSync } from '@/features/auth';
+import { ChatProvider } from '@/features/chat';
 import { CrashScreen, useHideSplash } from '@/features/navigation';
 import { useOfflineSync } from '@/features/offline';
+import { RealtimeProvider, useRealtimeSync } from '@/features/realtime';
 
 // The anchor puts the tabs beneath a screen that a link or notification opens from a cold start.
 export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };
@@ -23,6 +25,7 @@ function getScreenOptions({ route }: { route: { name: string } }): NativeStackNa
 function BackgroundWork(): null {
   useProfileSync();
   useOfflineSync();
+  useRealtimeSync();
   return null;
 }
 
@@ -41,7 +44,11 @@ function SignedInStack(): ReactElement {
 export default function SignedInLayout(): ReactElement {
   return (
     <SessionProvider>
-      <SignedInStack />
+      <RealtimeProvider>
+        <ChatProvider>
+          <SignedInStack />
+        </ChatProvider>
+      </RealtimeProvider>
     </SessionProvider>
   );
 }

@@ -27,11 +27,12 @@ export function PagedListBody<Item>({
   const view = useQueryView(list);
   const isOnline = useIsOnline();
   const hasData = view === 'data';
+  const query: QueryState = { ...list, refetch: () => refreshQueries(list, ...relatedQueries) };
 
   return (
     <>
       {hasData && !list.isFetchNextPageError && (
-        <RefetchErrorNotice query={list} className="px-4 pt-3" />
+        <RefetchErrorNotice query={query} className="px-4 pt-3" />
       )}
       <ListBody
         {...listBodyProps}
@@ -40,11 +41,11 @@ export function PagedListBody<Item>({
           hasData ? (
             emptyState
           ) : (
-            <QueryFallback view={view} query={list} skeleton={<ListSkeleton />} />
+            <QueryFallback view={view} query={query} skeleton={<ListSkeleton />} />
           )
         }
         paging={hasData && isOnline ? list : undefined}
-        onRefresh={() => refreshQueries(list, ...relatedQueries)}
+        onRefresh={query.refetch}
       />
     </>
   );
