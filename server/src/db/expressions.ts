@@ -9,6 +9,12 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 
+export interface QueryClauses {
+  condition: SQL | undefined;
+  orderBy: SQL[];
+  limit: number;
+}
+
 interface StoreOwnedTable {
   storeId: Column;
   id: Column;

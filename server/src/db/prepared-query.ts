@@ -3,7 +3,7 @@ import { memoizeByIdentity } from './memoize.ts';
 
 type PlaceholderValues = Record<string, unknown>;
 
-interface Preparable<Result> {
+export interface Preparable<Result> {
   prepare: (name: string) => { execute: (values: PlaceholderValues) => Promise<Result> };
 }
 

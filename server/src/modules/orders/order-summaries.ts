@@ -1,6 +1,8 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, type Placeholder } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
-import { matchRecord } from '../../db/expressions.ts';
+import type { Database } from '../../db/database.ts';
+import { matchRecord, type QueryClauses } from '../../db/expressions.ts';
+import type { Preparable } from '../../db/prepared-query.ts';
 import { customers } from '../customers/tables.ts';
 import {
   getDisplayedPaymentStatus,
@@ -16,12 +18,23 @@ export const orderInvoiceCondition = and(
   eq(invoices.orderId, orders.id),
 );
 
+type OrderRow = Omit<OrderSummary, 'paymentStatus' | 'displayedPaymentStatus'> &
+  InvoiceBalance & { discountAmount: number };
+
 /** Reads list rows. `condition` and `orderBy` can use the columns of `orders` and `invoices`. */
 export async function selectOrderSummaries(
   { database, store }: StoreContext,
-  { condition, orderBy, limit }: { condition: SQL | undefined; orderBy: SQL[]; limit: number },
-): Promise<(OrderSummary & InvoiceBalance & { discountAmount: number })[]> {
-  const rows = await database
+  clauses: QueryClauses,
+): Promise<(OrderSummary & OrderRow)[]> {
+  return (await buildOrderRowQuery(database, store.id, clauses)).map(toOrderSummary);
+}
+
+export function buildOrderRowQuery(
+  database: Database,
+  storeId: string | Placeholder,
+  { condition, orderBy, limit }: QueryClauses,
+): Promise<OrderRow[]> & Preparable<OrderRow[]> {
+  return database
     .select({
       id: orders.id,
       number: orders.number,
@@ -42,13 +55,15 @@ export async function selectOrderSummaries(
     .from(orders)
     .innerJoin(invoices, orderInvoiceCondition)
     .innerJoin(customers, matchRecord(customers, orders.storeId, orders.customerId))
-    .where(and(eq(orders.storeId, store.id), condition))
+    .where(and(eq(orders.storeId, storeId), condition))
     .orderBy(...orderBy)
     .limit(limit);
+}
 
-  return rows.map((row) => ({
+export function toOrderSummary(row: OrderRow): OrderSummary & OrderRow {
+  return {
     ...row,
     paymentStatus: getPaymentStatus(row),
     displayedPaymentStatus: getDisplayedPaymentStatus(row),
-  }));
+  };
 }
