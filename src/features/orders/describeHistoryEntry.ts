@@ -1,5 +1,6 @@
 import type { Order, OrderHistoryEntry } from '@/api/generated';
 import type { TimelineEntry } from '@/components/ui';
+import { LEDGER_ENTRY_APPEARANCES } from '@/features/ledger';
 import type { Formatters } from '@/utils';
 
 import { ORDER_STATUSES } from './orderStatuses';
@@ -15,7 +16,6 @@ export function describeHistoryEntry(
   source: Order['source'],
   { formatMoney }: Formatters,
 ): Pick<TimelineEntry, 'title' | 'icon' | 'tone'> {
-  const amount = formatMoney(entry.amount ?? 0);
   switch (entry.type) {
     case 'created':
       return { title: CREATION_TITLES[source], icon: 'cart-outline', tone: 'neutral' };
@@ -29,26 +29,9 @@ export function describeHistoryEntry(
       return { title: 'Note', icon: 'chatbox-ellipses-outline', tone: 'accent' };
     case 'payment_failed':
       return { title: 'Payment failed', icon: 'alert-circle-outline', tone: 'danger' };
-    case 'allocation':
-      return { title: `${amount} paid`, icon: 'wallet-outline', tone: 'success' };
-    case 'allocation_reversal':
-      return {
-        title: `${amount} of a payment unassigned`,
-        icon: 'arrow-undo-outline',
-        tone: 'neutral',
-      };
-    case 'payment_void':
-      return { title: `Payment of ${amount} voided`, icon: 'close-circle-outline', tone: 'danger' };
-    case 'order_refund':
-    case 'payment_refund':
-      return { title: `${amount} refunded`, icon: 'return-down-back-outline', tone: 'warning' };
-    case 'write_off':
-      return { title: `${amount} written off`, icon: 'remove-circle-outline', tone: 'warning' };
-    case 'write_off_reversal':
-      return {
-        title: `Write-off of ${amount} reversed`,
-        icon: 'arrow-undo-outline',
-        tone: 'neutral',
-      };
+    default: {
+      const { outcome, ...appearance } = LEDGER_ENTRY_APPEARANCES[entry.type];
+      return { ...appearance, title: `${formatMoney(entry.amount ?? 0)} ${outcome}` };
+    }
   }
 }

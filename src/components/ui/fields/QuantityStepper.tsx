@@ -13,6 +13,7 @@ import { Input, type InputInstance } from './Input';
 import { useNumericText } from './useNumericText';
 
 const DIGIT_WIDTH = 11;
+const MIN_TEXT_WIDTH = 30;
 
 interface QuantityLimits {
   /** Limits the buttons only. A typed value is left for the form's schema to reject. */
@@ -48,7 +49,7 @@ export function QuantityInput(props: QuantityInputProps): ReactElement {
     parseText: Number,
     formatValue: String,
   });
-  const textWidth = Math.max(text.length, 2) * DIGIT_WIDTH * fontScale;
+  const textWidth = Math.max(text.length * DIGIT_WIDTH, MIN_TEXT_WIDTH) * fontScale;
 
   function renderStepButton(step: 1 | -1): ReactElement {
     return (

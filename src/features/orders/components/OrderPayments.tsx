@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 
 import type { Order } from '@/api/generated';
 import { AmountRow, Badge, Card, CardSection, Money, Row, SectionHeader } from '@/components/ui';
+import { describeLateness } from '@/features/invoices';
 import { openInvoice, openPayment } from '@/features/ledger';
-import { formatCount, useFormatters } from '@/utils';
+import { useFormatters } from '@/utils';
 
 import { listAppliedPayments } from '../appliedPayments';
 
@@ -17,9 +18,7 @@ function InvoiceRow({ order }: { order: Order }): ReactElement {
       icon="reader-outline"
       title={`Invoice ${order.invoiceNumber}`}
       subtitle={isDue ? `Due ${formatInlineDate(order.dueDate)}` : closedText}
-      trailing={
-        daysLate > 0 && <Badge tone="danger" label={`${formatCount(daysLate, 'day')} late`} />
-      }
+      trailing={daysLate > 0 && <Badge tone="danger" label={describeLateness(daysLate)} />}
       onPress={() => openInvoice(order.invoiceId)}
     />
   );

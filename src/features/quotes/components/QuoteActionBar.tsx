@@ -9,11 +9,18 @@ import { useQuoteActions } from '../hooks/useQuoteActions';
 import { ConvertButton } from './ConvertButton';
 
 export function QuoteActionBar({ quote }: { quote: Quote }): ReactElement {
-  const { orderId, permittedActions, total } = quote;
-  const { isPermitted, applyTransition, pendingAction, offlineReason, openEditor, openDuplicate } =
-    useQuoteActions(quote);
+  const { orderId, total } = quote;
+  const {
+    isReadOnly,
+    isPermitted,
+    applyTransition,
+    pendingAction,
+    offlineReason,
+    openEditor,
+    openDuplicate,
+  } = useQuoteActions(quote);
 
-  if (permittedActions.length === 0) {
+  if (isReadOnly) {
     return (
       <ActionBar>
         <Button

@@ -9,12 +9,12 @@ import { useQuoteActions } from '../hooks/useQuoteActions';
 import { useShareQuote } from '../hooks/useShareQuote';
 
 export function QuoteMenu({ quote }: { quote: Quote }): ReactElement {
-  const { isPermitted, applyTransition, offlineReason, openEditor, openDuplicate } =
+  const { isReadOnly, isPermitted, applyTransition, offlineReason, openEditor, openDuplicate } =
     useQuoteActions(quote);
   const shareQuote = useShareQuote();
   const confirm = useConfirm();
   const menu = useDisclosure();
-  const isOffered = quote.sentAt !== null && quote.permittedActions.length > 0;
+  const isOffered = quote.sentAt !== null && !isReadOnly;
   const offlineState = offlineReason !== undefined && {
     disabled: true,
     description: offlineReason,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { Quote, QuoteStatus } from '@/api/generated';
 import { AmountHeader, Card, Notice, StatusStepper } from '@/components/ui';
-import { joinMetadata, useFormatters } from '@/utils';
+import { joinMetadata, useFormatters, type Formatters } from '@/utils';
 
 import { getDisplayedStatus, getExpiryBadge, isOpenStatus, QUOTE_STATUSES } from '../quoteStatuses';
 
@@ -39,13 +39,21 @@ function ReadOnlyNotice({ quote, status }: StatusProps): ReactElement {
   return <Notice tone="neutral" icon="lock-closed-outline" message={message} />;
 }
 
+function describeDates({ quote, status }: StatusProps, { formatInlineDate }: Formatters): string {
+  const expiryDate = formatInlineDate(quote.expiresAt);
+  if (status === 'expired') return `Was valid through ${expiryDate}`;
+  return joinMetadata(
+    `Created ${formatInlineDate(quote.createdAt)}`,
+    isOpenStatus(status) && `expires ${expiryDate}`,
+  );
+}
+
 export function QuoteStatusCard({ quote }: { quote: Quote }): ReactElement {
-  const { countDaysFromToday, formatDateTime, formatInlineDate, formatRelativeDays } =
-    useFormatters();
+  const formatters = useFormatters();
+  const { countDaysFromToday, formatRelativeDays } = formatters;
   const daysLeft = countDaysFromToday(quote.expiresAt);
   const status = getDisplayedStatus(quote.status, daysLeft);
   const expiryBadge = getExpiryBadge(status, daysLeft);
-  const expiryText = `${isOpenStatus(status) ? 'expires' : 'was valid until'} ${formatInlineDate(quote.expiresAt)}`;
 
   return (
     <>
@@ -53,7 +61,7 @@ export function QuoteStatusCard({ quote }: { quote: Quote }): ReactElement {
         <AmountHeader
           amount={quote.total}
           badge={QUOTE_STATUSES[status]}
-          metadata={joinMetadata(formatDateTime(quote.createdAt), expiryText)}
+          metadata={describeDates({ quote, status }, formatters)}
         />
         <QuoteStepper quote={quote} status={status} />
       </Card>

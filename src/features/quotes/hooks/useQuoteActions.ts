@@ -9,6 +9,7 @@ import {
   type Quote,
   type QuoteAction,
 } from '@/api/generated';
+import { useFormatters } from '@/utils';
 
 import { useShareQuote } from './useShareQuote';
 
@@ -33,6 +34,7 @@ interface Transition {
 }
 
 interface QuoteActions {
+  isReadOnly: boolean;
   isPermitted: (action: QuoteAction) => boolean;
   applyTransition: (transition: Transition) => void;
   pendingAction: Transition['action'] | undefined;
@@ -41,7 +43,11 @@ interface QuoteActions {
   openDuplicate: () => void;
 }
 
-export function useQuoteActions({ id, version, permittedActions }: Quote): QuoteActions {
+export function useQuoteActions(quote: Quote): QuoteActions {
+  const { id, version } = quote;
+  // A cached quote can outlive its expiry date.
+  const isPastExpiry = useFormatters().countDaysFromToday(quote.expiresAt) < 0;
+  const permittedActions = isPastExpiry ? [] : quote.permittedActions;
   const shareQuote = useShareQuote();
   const offlineReason = useOfflineReason('change this quote');
 
@@ -56,13 +62,14 @@ export function useQuoteActions({ id, version, permittedActions }: Quote): Quote
     {
       errorMessages: ERROR_MESSAGES,
       successMessage: (_quote, { action }) => TRANSITIONS[action].successMessage,
-      onSuccess: (quote, { action }) => {
-        if (action === 'send') void shareQuote(quote);
+      onSuccess: (updatedQuote, { action }) => {
+        if (action === 'send') void shareQuote(updatedQuote);
       },
     },
   );
 
   return {
+    isReadOnly: permittedActions.length === 0,
     isPermitted: (action) => permittedActions.includes(action),
     applyTransition: mutate,
     pendingAction: isPending ? variables.action : undefined,
