@@ -17,6 +17,6 @@ export function createCameraPhoto(): Promise<Buffer> {
     .composite([{ input: { create: band }, left: 0, top: 0 }])
     .withMetadata({ orientation: 6 })
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '45/1 31/1 0/1' } })
-    .jpeg({ quality: 81 })
+    .jpeg({ quality: 85 })
     .toBuffer();
 }

@@ -43,7 +43,6 @@ export async function fetchThread(
   conversationId: string,
 ): Promise<Thread> {
   const afterId = getCachedThread(queryClient, conversationId)?.items[0]?.id;
-  if (afterId === undefined) return fetchPage(conversationId);
   try {
     const page = await fetchPage(conversationId, { afterId });
     return joinNewerMessages(getCachedThread(queryClient, conversationId), page.items) ?? page;

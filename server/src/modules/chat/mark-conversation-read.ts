@@ -3,6 +3,7 @@ import type { UserContext } from '../../context.ts';
 import { equalsAny } from '../../db/expressions.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import { notifications } from '../notifications/tables.ts';
+import { announceChange } from '../stores/announce-change.ts';
 import { announceChatEvent } from './announce-chat-event.ts';
 import { getCustomerName } from './get-customer-name.ts';
 import type { ConversationUnread } from './schemas.ts';
@@ -42,11 +43,12 @@ export async function markConversationRead(
 
 /** An unread message and its notification share their creation instant, which is indexed. */
 async function markChatNotificationsRead(
-  { database, store, user, now }: UserContext,
+  transaction: UserContext,
   customerId: string,
   creationInstants: string[],
 ): Promise<void> {
-  await database
+  const { database, store, user, now } = transaction;
+  const { rowCount } = await database
     .update(notifications)
     .set({ readAt: now })
     .where(
@@ -58,4 +60,5 @@ async function markChatNotificationsRead(
         sql`${notifications.content} @> ${JSON.stringify({ type: 'new_chat_message', customerId })}`,
       ),
     );
+  if (rowCount) await announceChange(transaction, { storeId: store.id, topic: 'notifications' });
 }

@@ -16,7 +16,7 @@ export function LatestOrderCard({ order }: { order: OrderSummary }): ReactElemen
 
   const badge = getRowBadge(order);
   return (
-    <View className="px-4 pb-2 pt-3">
+    <View className="px-4 pb-0.5 pt-3">
       <Card>
         <Row
           icon={ORDER_STATUSES[order.status].icon}

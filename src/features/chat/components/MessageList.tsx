@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PagingFooter, ScrollBody } from '@/components/layout';
 import { EmptyState, IconButton } from '@/components/ui';
@@ -14,14 +13,17 @@ import type { ThreadRow } from '../threadRows';
 import { MessageRow } from './messages/MessageRow';
 
 const SCROLLED_BACK_OFFSET = 120;
+/** A new message comes into view, unless the user is reading older ones. */
+const SCROLL_ANCHORING = { minIndexForVisible: 0, autoscrollToTopThreshold: SCROLLED_BACK_OFFSET };
 
 interface MessageListProps {
   conversationId: string;
   thread: Thread;
 }
 
+/** A FlatList, because an inverted FlashList has its scroll bar at the left on Android. */
 export function MessageList({ conversationId, thread }: MessageListProps): ReactElement {
-  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const listRef = useRef<FlatList<ThreadRow>>(null);
   const [isScrolledBack, setIsScrolledBack] = useState(false);
   const rows = useThreadRows(conversationId, thread.items);
   const paging = useOlderMessages(conversationId, thread);
@@ -49,15 +51,14 @@ export function MessageList({ conversationId, thread }: MessageListProps): React
     paging.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError;
   return (
     <View className="flex-1">
-      <FlashList
+      <FlatList
         ref={listRef}
         inverted
         data={rows}
         renderItem={({ item }) => <MessageRow row={item} />}
         keyExtractor={(row) => row.message.id}
-        getItemType={(row) => row.kind}
-        // A new message comes into view, unless the user is reading older ones.
-        maintainVisibleContentPosition={{ disabled: !isScrolledBack }}
+        initialNumToRender={20}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET)
         }

@@ -50,7 +50,9 @@ export class Outbox {
       await this.transmitMessage(message, attempt.signal);
       this.removeMessage(id);
     } catch (error) {
-      const failureReason = describeSendFailure(toApiError(error), this.findMessage(id) ?? message);
+      const failureReason = attempt.signal.aborted
+        ? undefined
+        : describeSendFailure(toApiError(error), this.findMessage(id) ?? message);
       this.updateMessage(id, { state: 'failed', failureReason });
     } finally {
       this.attempts.delete(id);
