@@ -7,6 +7,8 @@ import { z } from 'zod';
 import { runExpo } from './runExpo';
 
 const NON_PRODUCTION_MODULE = /^\/?(dev|tests|scripts|server)\/|^\/?src\/.*\.test\.tsx?$/;
+// Only the style sheet that NativeWind compiles contains this string.
+const STYLE_SHEET_VARIABLE = '--color-background';
 
 const metadataSchema = z.object({
   fileMetadata: z.record(
@@ -43,6 +45,11 @@ export function checkBundles(outputDirectory: string): void {
     assert.ok(sources.includes('/src/App.tsx'), `${platform} source map lacks /src/App.tsx`);
     const unexpectedModules = sources.filter((source) => NON_PRODUCTION_MODULE.test(source));
     assert.deepEqual(unexpectedModules, [], `${platform} bundle has non-production modules`);
+    const bundleContent = readFileSync(path.join(outputDirectory, bundle));
+    assert.ok(
+      bundleContent.includes(STYLE_SHEET_VARIABLE),
+      `${platform} bundle has no style sheet`,
+    );
 
     const bundleSize = formatTotalSize(outputDirectory, [bundle]);
     const assetPaths = assets.map((asset) => asset.path);
