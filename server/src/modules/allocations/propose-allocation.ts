@@ -3,9 +3,8 @@ import type { StoreContext } from '../../context.ts';
 import { hasAmountDue, selectInvoiceSummaries } from '../invoices/invoice-summaries.ts';
 import type { InvoiceSummary } from '../invoices/schemas.ts';
 import { invoices } from '../invoices/tables.ts';
-import { matchAccount } from '../ledger/customer-account.ts';
+import { buildAccountCondition } from '../ledger/customer-account.ts';
 import { getPayment } from '../payments/get-payment.ts';
-import type { PaymentSummary } from '../payments/schemas.ts';
 import type { AllocationProposal } from './schemas.ts';
 
 const MAX_INVOICE_COUNT = 100;
@@ -16,10 +15,11 @@ export async function proposeAllocation(
   paymentId: string,
 ): Promise<AllocationProposal> {
   const payment = await getPayment(context, paymentId);
-  const oldestInvoices = await listOpenInvoices(context, payment, MAX_INVOICE_COUNT + 1);
+  const isInAccount = await buildAccountCondition(context, invoices.customerId, payment.customerId);
+  const oldestInvoices = await listOpenInvoices(context, [isInAccount], MAX_INVOICE_COUNT + 1);
   const hasMoreInvoices = oldestInvoices.length > MAX_INVOICE_COUNT;
   const [exactMatch] = hasMoreInvoices
-    ? await listOpenInvoices(context, payment, 1, eq(invoices.amountDue, payment.unapplied))
+    ? await listOpenInvoices(context, [isInAccount, eq(invoices.amountDue, payment.unapplied)], 1)
     : oldestInvoices.filter((invoice) => invoice.amountDue === payment.unapplied);
 
   const orderedInvoices = exactMatch
@@ -35,16 +35,11 @@ export async function proposeAllocation(
 
 function listOpenInvoices(
   context: StoreContext,
-  { customerId }: PaymentSummary,
+  conditions: SQL[],
   limit: number,
-  condition?: SQL,
 ): Promise<InvoiceSummary[]> {
   return selectInvoiceSummaries(context, {
-    condition: and(
-      hasAmountDue,
-      matchAccount(invoices.customerId, context.store.id, customerId),
-      condition,
-    ),
+    condition: and(hasAmountDue, ...conditions),
     orderBy: [asc(invoices.dueDate), asc(invoices.createdAt), asc(invoices.number)],
     limit,
   });

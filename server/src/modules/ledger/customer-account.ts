@@ -1,4 +1,8 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { StoreContext } from '../../context.ts';
+import { equalsAny, matchRecord } from '../../db/expressions.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { customers } from '../customers/tables.ts';
 
 export const customerContactFields = {
@@ -9,13 +13,29 @@ export const customerContactFields = {
   isGuest: customers.isGuest,
 };
 
-/** Matches a customer and everyone in their company: those whose payments and invoices can be joined. */
-export function matchAccount(customerIdColumn: Column, storeId: string, customerId: string): SQL {
-  return sql`${customerIdColumn} = any(array(
-    select ${customerId}::uuid
-    union
-    select colleague.id
-    from ${customers} customer
-    join ${customers} colleague using (store_id, company_id)
-    where store_id = ${storeId} and customer.id = ${customerId}))`;
+const colleagues = alias(customers, 'colleagues');
+
+const selectColleagues = definePreparedQuery('select_colleague_ids', (database) =>
+  database
+    .select({ id: colleagues.id })
+    .from(customers)
+    .innerJoin(
+      colleagues,
+      and(eq(colleagues.storeId, customers.storeId), eq(colleagues.companyId, customers.companyId)),
+    )
+    .where(matchRecord(customers, sql.placeholder('storeId'), sql.placeholder('customerId'))),
+);
+
+/** Matches a customer and everyone in their company, who can pay each other's invoices. */
+export async function buildAccountCondition(
+  { database, store }: StoreContext,
+  customerIdColumn: Column,
+  customerId: string,
+): Promise<SQL> {
+  const rows = await selectColleagues(database, { storeId: store.id, customerId });
+  const customerIds = rows.map(({ id }) => id);
+  // Only an equality lets PostgreSQL read the customer's rows in index order.
+  return customerIds.length > 1
+    ? equalsAny(customerIdColumn, customerIds)
+    : eq(customerIdColumn, customerId);
 }

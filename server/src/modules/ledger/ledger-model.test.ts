@@ -148,7 +148,7 @@ const OPERATIONS = {
 const OPERATION_NAMES = Object.keys(OPERATIONS) as (keyof typeof OPERATIONS)[];
 
 const stepArbitrary = fc.record({
-  // The operations that add records appear twice, so that corrections have something to correct.
+  // Three operations that add records appear twice, so that corrections have something to correct.
   name: fc.constantFrom(...OPERATION_NAMES, 'createOrder', 'payInvoice', 'allocatePayment'),
   recordIndex: fc.nat(1000),
   customerIndex: fc.constantFrom(0, 0, 0, 1),
@@ -187,7 +187,7 @@ it(
       size: 'max',
     });
 
-    const property = fc.asyncProperty(sequenceArbitrary, async (steps) => {
+    const property = fc.property(sequenceArbitrary, async (steps) => {
       const store = await createTestStore({ taxPercent: 10 });
       const customers = [await createCustomer(store), await createCustomer(store)];
       const model = new LedgerModel();

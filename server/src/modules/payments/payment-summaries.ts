@@ -3,7 +3,7 @@ import type { StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import { type Keyset, PAGE_SIZE } from '../../http/pagination.ts';
 import { customers } from '../customers/tables.ts';
-import { matchAccount } from '../ledger/customer-account.ts';
+import { buildAccountCondition } from '../ledger/customer-account.ts';
 import { getAssignment } from './payment-balance.ts';
 import type { PaymentSummary } from './schemas.ts';
 import { payments } from './tables.ts';
@@ -37,13 +37,16 @@ export async function selectPaymentSummaries(
 }
 
 /** Returns the oldest payments that could be allocated to the customer's invoices. */
-export function listUnappliedPayments(
+export async function listUnappliedPayments(
   context: StoreContext,
   customerId: string,
 ): Promise<PaymentSummary[]> {
   return selectPaymentSummaries(context, {
-    condition: and(hasUnapplied, matchAccount(payments.customerId, context.store.id, customerId)),
-    orderBy: [asc(payments.receivedDate), asc(payments.receivedAt), asc(payments.id)],
+    condition: and(
+      hasUnapplied,
+      await buildAccountCondition(context, payments.customerId, customerId),
+    ),
+    orderBy: [asc(payments.receivedAt), asc(payments.id)],
     limit: PAGE_SIZE,
   });
 }

@@ -17,6 +17,10 @@ interface AssignmentRowProps {
   onToggle: () => void;
 }
 
+function preventBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function AssignmentRow({
   control,
   invoice,
@@ -36,10 +40,10 @@ export function AssignmentRow({
           daysOverdue > 0 ? (
             <>
               {formatMoney(amountDue)} due ·{' '}
-              <Text tone="danger">{describeLateness(daysOverdue)}</Text>
+              <Text tone="danger">{preventBreaks(describeLateness(daysOverdue))}</Text>
             </>
           ) : (
-            `${formatMoney(amountDue)} due ${formatInlineDate(dueDate)}`
+            `${formatMoney(amountDue)} due ${preventBreaks(formatInlineDate(dueDate))}`
           )
         }
         checked={amount > 0}
