@@ -3,7 +3,7 @@ import { deviceLocale, formatCompactNumber, formatCount, type Formatters } from 
 
 import { NO_DATA_MESSAGE } from './periods';
 
-export type ChartReport = Pick<SalesReport, 'period' | 'to' | 'chart'>;
+export type ChartReport = Pick<SalesReport, 'period' | 'from' | 'to' | 'chart'>;
 export type ChartUnit = 'money' | 'visits';
 
 export interface ChartLabels {
@@ -13,6 +13,8 @@ export interface ChartLabels {
   formatAxisPoint: (point: ChartPoint) => string;
   /** The number of points from one label of the time axis to the next. */
   axisStep: number;
+  /** Whether a point spans several days, some of which are still ahead. */
+  isInProgress: (point: ChartPoint) => boolean;
   /** The chart in words, for screen readers. */
   summary: string;
 }
@@ -83,8 +85,10 @@ export function createChartLabels(
   formatters: Formatters,
 ): ChartLabels {
   const isMoney = unit === 'money';
+  const today = formatters.getToday();
   const labels = {
     ...getTimeLabels(report, formatters),
+    isInProgress: ({ from, to }: ChartPoint) => from <= today && today < to,
     formatValue: isMoney ? formatters.formatMoney : (value: number) => formatCount(value, 'visit'),
     formatAxisValue: isMoney ? formatters.formatCompactMoney : formatCompactNumber,
   };

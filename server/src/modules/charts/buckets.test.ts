@@ -21,7 +21,7 @@ function findBucketIndex(buckets: DateRange[], date: string) {
 }
 
 test('buckets cover a period and its previous year without a gap or an overlap', async () => {
-  const property = fc.asyncProperty(periods, dates, (period, date) => {
+  const property = fc.property(periods, dates, (period, date) => {
     const resolved = { period, ...getPeriodRange(period, date) };
 
     const { current, previous } = listBuckets(resolved);
@@ -33,7 +33,7 @@ test('buckets cover a period and its previous year without a gap or an overlap',
 });
 
 test('a date and its counterpart a year earlier have the same bucket index', async () => {
-  const property = fc.asyncProperty(periods, dates, (period, date) => {
+  const property = fc.property(periods, dates, (period, date) => {
     fc.pre(!date.endsWith('02-29'));
 
     const { current, previous } = listBuckets({ period, ...getPeriodRange(period, date) });

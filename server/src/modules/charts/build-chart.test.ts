@@ -152,7 +152,7 @@ describe('points', () => {
       { minKeys: 3, maxKeys: 5 },
     );
 
-    const property = fc.asyncProperty(sales, timezones, async (amountsByInstant, timezone) => {
+    const property = fc.property(sales, timezones, async (amountsByInstant, timezone) => {
       const store = await createStoreWithSales('2025-01-15T12:00Z', amountsByInstant, timezone);
       for (const referenceDate of Object.keys(amountsByInstant).map((key) => key.slice(0, 10))) {
         for (const period of PERIODS) {

@@ -175,6 +175,20 @@ test('an order created during the download is not in the file', async () => {
   expect(await exportRows(store, 'orders')).toHaveLength(2);
 });
 
+test('an aborted download releases its database connection', async () => {
+  const context = (await createTestStore()).getContext();
+  const poolSize = context.database.$client.options.max;
+
+  for (let index = 0; index <= poolSize; index++) {
+    const output = new Writable({
+      write: (_chunk, _encoding, callback) => callback(new Error('Aborted')),
+    });
+    await expect(
+      writeExport(context, { recordType: 'orders', ...ALL_TIME }, output),
+    ).rejects.toThrow('Aborted');
+  }
+});
+
 test('staff may not export', async () => {
   const { staff } = await createTestStore();
 

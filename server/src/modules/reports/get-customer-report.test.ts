@@ -74,37 +74,34 @@ test('the counts match a recount after orders and cancellations in any date orde
     isCancelled: fc.boolean(),
   });
 
-  const property = fc.asyncProperty(
-    fc.array(sale, { minLength: 8, maxLength: 12 }),
-    async (sales) => {
-      const store = await createTestStore();
-      const customers = await Promise.all([0, 1, 2].map(() => createCustomer(store)));
-      const ordersToCancel = [];
-      for (const { customerIndex, date, isCancelled } of sales) {
-        const customerId = customers[customerIndex].id;
-        const order = await createOrderAt(store, `${date}T15:00Z`, { customerId });
-        if (isCancelled) ordersToCancel.push(order);
-      }
-      for (const order of ordersToCancel) await changeOrderStatus(store, order, 'cancelled');
+  const property = fc.property(fc.array(sale, { minLength: 8, maxLength: 12 }), async (sales) => {
+    const store = await createTestStore();
+    const customers = await Promise.all([0, 1, 2].map(() => createCustomer(store)));
+    const ordersToCancel = [];
+    for (const { customerIndex, date, isCancelled } of sales) {
+      const customerId = customers[customerIndex].id;
+      const order = await createOrderAt(store, `${date}T15:00Z`, { customerId });
+      if (isCancelled) ordersToCancel.push(order);
+    }
+    for (const order of ordersToCancel) await changeOrderStatus(store, order, 'cancelled');
 
-      const findBuyers = (matchesDate: (date: string) => boolean) =>
-        new Set(
-          sales
-            .filter(({ date, isCancelled }) => !isCancelled && matchesDate(date))
-            .map(({ customerIndex }) => customerIndex),
-        );
-      for (const period of PERIODS) {
-        for (const referenceDate of dates) {
-          const { from, to } = getPeriodRange(period, referenceDate);
-          const buyers = findBuyers((date) => from <= date && date <= to);
-          const earlierBuyers = findBuyers((date) => date < from);
-          expect(await getCounts(store, period, referenceDate)).toEqual({
-            new: buyers.difference(earlierBuyers).size,
-            returning: buyers.intersection(earlierBuyers).size,
-          });
-        }
+    const findBuyers = (matchesDate: (date: string) => boolean) =>
+      new Set(
+        sales
+          .filter(({ date, isCancelled }) => !isCancelled && matchesDate(date))
+          .map(({ customerIndex }) => customerIndex),
+      );
+    for (const period of PERIODS) {
+      for (const referenceDate of dates) {
+        const { from, to } = getPeriodRange(period, referenceDate);
+        const buyers = findBuyers((date) => from <= date && date <= to);
+        const earlierBuyers = findBuyers((date) => date < from);
+        expect(await getCounts(store, period, referenceDate)).toEqual({
+          new: buyers.difference(earlierBuyers).size,
+          returning: buyers.intersection(earlierBuyers).size,
+        });
       }
-    },
-  );
+    }
+  });
   await fc.assert(property, { seed: 1, numRuns: 4 });
 });

@@ -33,6 +33,12 @@ export function ChartCard(props: ChartCardProps): ReactElement {
   const labels = useChartLabels(report, unit);
   const { formatDateRange } = useFormatters();
 
+  function describeComparison(): string {
+    if (!comparison) return formatDateRange(report.from, report.to);
+    if (comparison.value === 0) return 'Nothing to compare a year earlier';
+    return `vs ${labels.formatValue(comparison.value)} · ${formatDateRange(comparison.from, comparison.to)}`;
+  }
+
   return (
     <Card>
       <CardSection>
@@ -50,11 +56,7 @@ export function ChartCard(props: ChartCardProps): ReactElement {
             )}
             {comparison && <GrowthBadge {...comparison} />}
           </View>
-          {comparison && (
-            <MetadataText>
-              {`vs ${labels.formatValue(comparison.value)} · ${formatDateRange(comparison.from, comparison.to)}`}
-            </MetadataText>
-          )}
+          <MetadataText>{describeComparison()}</MetadataText>
         </View>
         <InteractiveChart
           key={`${report.period} ${report.to}`}

@@ -7,7 +7,7 @@ import { useFormatters } from '@/utils';
 
 import type { ChartReport } from '../chartLabels';
 import { addPeriods } from '../periods';
-import { SeriesLine } from './ChartSeries';
+import { SeriesLine } from './SeriesLine';
 
 export function ChartLegend({ report }: { report: ChartReport }): ReactElement | null {
   const { formatDateFields } = useFormatters();
@@ -18,7 +18,7 @@ export function ChartLegend({ report }: { report: ChartReport }): ReactElement |
       {[0, 1].map((yearsAgo) => (
         <View key={yearsAgo} className="flex-row items-center gap-1">
           <Svg width={14} height={4}>
-            <SeriesLine points="1.5,2 12.5,2" isPreviousYear={yearsAgo === 1} />
+            <SeriesLine points="1.5,2 12.5,2" variant={yearsAgo === 0 ? 'current' : 'previous'} />
           </Svg>
           <MetadataText>
             {formatDateFields(addPeriods(report.to, 'year', -yearsAgo), { year: 'numeric' })}

@@ -1,64 +1,30 @@
 import type { ReactElement } from 'react';
-import { Circle, Line, Polygon, Polyline } from 'react-native-svg';
+import { Circle, Line, Polygon } from 'react-native-svg';
 
 import type { ChartPoint } from '@/api/generated';
 import { useThemeColors } from '@/theme';
 
 import { findLatestIndex, toSvgPoints, type ChartScale } from '../chartGeometry';
+import type { ChartLabels } from '../chartLabels';
+import { SeriesLine } from './SeriesLine';
 
-interface SeriesLineProps {
-  points: string;
-  isPreviousYear?: boolean;
-}
-
-export function SeriesLine({
-  points,
-  isPreviousYear = false,
-}: SeriesLineProps): ReactElement | null {
-  const colors = useThemeColors();
-  if (!points) return null;
-  const stroke = isPreviousYear
-    ? { stroke: colors.chartComparison, strokeWidth: 1.5, strokeDasharray: '3 4.5' }
-    : { stroke: colors.chartLine, strokeWidth: 2.25 };
-  return (
-    <Polyline
-      points={points}
-      fill="none"
-      strokeLinecap="round"
-      strokeLinejoin="round"
-      {...stroke}
-    />
-  );
-}
-
-function Marker({ x, y, color }: { x: number; y: number; color: string }): ReactElement {
-  const { surface } = useThemeColors();
-  return <Circle cx={x} cy={y} r={5} fill={color} stroke={surface} strokeWidth={2} />;
-}
-
-interface ChartSeriesProps {
+interface PlotProps {
   points: ChartPoint[];
   scale: ChartScale;
-  /** Without it, only the latest point is marked. */
-  selectedIndex?: number;
 }
 
-export function ChartSeries({ points, scale, selectedIndex }: ChartSeriesProps): ReactElement {
+export function ChartSeries({
+  points,
+  scale,
+  labels,
+}: PlotProps & { labels: ChartLabels }): ReactElement {
   const colors = useThemeColors();
-  const { getX, getY, top, bottom } = scale;
+  const { getX, bottom } = scale;
   const latestIndex = findLatestIndex(points);
-  const linePoints = toSvgPoints(
-    points.map((point) => point.value),
-    scale,
-  );
-  const previousPoints = toSvgPoints(
-    points.map((point) => point.previousValue),
-    scale,
-  );
-
-  const markedIndex = selectedIndex ?? latestIndex;
-  const { value = null, previousValue = null } = points[markedIndex] ?? {};
-  const x = getX(markedIndex);
+  const values = points.map((point) => point.value);
+  const finishedValues = points.map((point) => (labels.isInProgress(point) ? null : point.value));
+  const previousValues = points.map((point) => point.previousValue);
+  const linePoints = toSvgPoints(values, scale);
 
   return (
     <>
@@ -67,17 +33,40 @@ export function ChartSeries({ points, scale, selectedIndex }: ChartSeriesProps):
         fill={colors.chartLine}
         fillOpacity={0.12}
       />
-      <SeriesLine points={previousPoints} isPreviousYear />
-      <SeriesLine points={linePoints} />
-      {selectedIndex !== undefined && (
-        <>
-          <Line x1={x} x2={x} y1={top} y2={bottom} stroke={colors.textMuted} />
-          {previousValue !== null && (
-            <Marker x={x} y={getY(previousValue)} color={colors.chartComparison} />
-          )}
-        </>
+      <SeriesLine variant="previous" points={toSvgPoints(previousValues, scale)} />
+      {/* Shows where the solid line ends, so that an unfinished month does not read as a drop. */}
+      <SeriesLine variant="inProgress" points={linePoints} />
+      <SeriesLine variant="current" points={toSvgPoints(finishedValues, scale)} />
+    </>
+  );
+}
+
+function Marker({ x, y, color }: { x: number; y: number; color: string }): ReactElement {
+  const { surface } = useThemeColors();
+  return <Circle cx={x} cy={y} r={5} fill={color} stroke={surface} strokeWidth={2} />;
+}
+
+/** Marks the selected point in both years or, without a selection, the latest point. */
+export function ChartMarkers({
+  points,
+  scale,
+  selectedIndex,
+}: PlotProps & { selectedIndex?: number }): ReactElement {
+  const colors = useThemeColors();
+  const hasSelection = selectedIndex !== undefined;
+  const index = selectedIndex ?? findLatestIndex(points);
+  const { value = null, previousValue = null } = points[index] ?? {};
+  const x = scale.getX(index);
+
+  return (
+    <>
+      {hasSelection && (
+        <Line x1={x} x2={x} y1={scale.top} y2={scale.bottom} stroke={colors.textMuted} />
       )}
-      {value !== null && <Marker x={x} y={getY(value)} color={colors.chartLine} />}
+      {hasSelection && previousValue !== null && (
+        <Marker x={x} y={scale.getY(previousValue)} color={colors.chartComparison} />
+      )}
+      {value !== null && <Marker x={x} y={scale.getY(value)} color={colors.chartLine} />}
     </>
   );
 }

@@ -30,7 +30,7 @@ const EXPORT_OPTIONS: (Omit<SheetAction, 'onPress'> & { recordType: ExportRecord
   {
     recordType: 'payments',
     label: 'Payments',
-    description: 'Money received and how much is assigned',
+    description: 'Money received and assigned',
     icon: 'wallet-outline',
     tone: 'success',
   },

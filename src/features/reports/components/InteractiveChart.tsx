@@ -19,20 +19,19 @@ interface InteractiveChartProps {
 }
 
 /** A chart with one selected point. A screen reader moves the selection like a slider. */
-export function InteractiveChart({
-  title,
-  ...chartProps
-}: InteractiveChartProps): ReactElement | null {
+export function InteractiveChart({ title, ...chartProps }: InteractiveChartProps): ReactElement {
   const { points, labels } = chartProps;
   const [chosenIndex, setChosenIndex] = useState<number>();
   const index = Math.min(chosenIndex ?? findLatestIndex(points), points.length - 1);
   const point = points[index];
-  if (!point) return null;
+  const hasValues = points.some(
+    ({ value, previousValue }) => Boolean(value) || Boolean(previousValue),
+  );
+  if (!point || !hasValues) return <LineChart size="full" {...chartProps} />;
 
-  const pointName = labels.formatPoint(point);
+  const pointName = labels.formatPoint(point) + (labels.isInProgress(point) ? ' so far' : '');
   const valueText = point.value === null ? '—' : labels.formatValue(point.value);
-  const previousText =
-    point.previousValue !== null && `year before ${labels.formatValue(point.previousValue)}`;
+  const previousText = point.previousValue !== null && labels.formatValue(point.previousValue);
 
   function moveSelection({ nativeEvent }: AccessibilityActionEvent): void {
     setChosenIndex(Math.max(0, index + (nativeEvent.actionName === 'increment' ? 1 : -1)));
@@ -46,7 +45,10 @@ export function InteractiveChart({
       aria-valuemin={0}
       aria-valuemax={points.length - 1}
       aria-valuenow={index}
-      aria-valuetext={joinMetadata(`${pointName}: ${valueText}`, previousText)}
+      aria-valuetext={joinMetadata(
+        `${pointName}: ${valueText}`,
+        previousText && `year before ${previousText}`,
+      )}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={moveSelection}
       className="gap-1.5"
@@ -55,13 +57,11 @@ export function InteractiveChart({
       <View className="rounded-control bg-surface-muted px-2.5 py-1.5">
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <MetadataText>{pointName}</MetadataText>
-          {point.previousValue !== null && <MetadataText>Year before</MetadataText>}
+          {previousText !== false && <MetadataText>Year before</MetadataText>}
         </View>
         <View className="flex-row flex-wrap justify-between gap-x-2">
           <Text weight="semibold">{valueText}</Text>
-          {point.previousValue !== null && (
-            <Text tone="muted">{labels.formatValue(point.previousValue)}</Text>
-          )}
+          {previousText !== false && <Text tone="muted">{previousText}</Text>}
         </View>
       </View>
       <LineChart size="full" {...chartProps} selectedIndex={index} onSelect={setChosenIndex} />

@@ -9,7 +9,7 @@ import type { ChartLabels } from '../chartLabels';
 import { useChartLayout, type ChartSize } from '../hooks/useChartLayout';
 import { NO_DATA_MESSAGE } from '../periods';
 import { ChartAxes } from './ChartAxes';
-import { ChartSeries } from './ChartSeries';
+import { ChartMarkers, ChartSeries } from './ChartSeries';
 import { ChartTouchArea } from './ChartTouchArea';
 
 interface LineChartProps {
@@ -32,7 +32,8 @@ export function LineChart(props: LineChartProps): ReactElement {
     <View onLayout={onLayout}>
       <Svg width={width} height={height}>
         <ChartAxes points={points} labels={labels} layout={layout} />
-        <ChartSeries points={points} scale={scale} selectedIndex={selectedIndex} />
+        <ChartSeries points={points} scale={scale} labels={labels} />
+        <ChartMarkers points={points} scale={scale} selectedIndex={selectedIndex} />
       </Svg>
       {isEmpty && (
         <View className="absolute inset-0 items-center justify-center pb-5">

@@ -12,7 +12,7 @@ import { RankBar } from './RankBar';
 function RankTile({ rank }: { rank: number }): ReactElement {
   return (
     <View className="min-h-10 min-w-10 items-center justify-center rounded-control bg-info-tint px-1">
-      <Text weight="semibold" tone="info">
+      <Text weight="semibold" tone="info" accessibilityLabel={`Rank ${rank}`}>
         {formatNumber(rank)}
       </Text>
     </View>
@@ -46,7 +46,6 @@ export function RankingList<Item>(props: RankingListProps<Item>): ReactElement {
         <RecordRow
           {...getRowProps(item)}
           leading={<RankTile rank={rank} />}
-          iconLabel={`Rank ${rank}`}
           footer={<RankBar value={getValue(item)} topValue={topValue} />}
         />
       )}

@@ -75,7 +75,7 @@ function CashFlowCard({ report }: SalesBreakdownProps): ReactElement {
         <AmountRow label="Money received" amount={moneyReceived} />
         <AmountRow label="Money refunded" amount={-moneyRefunded} />
         <AmountRow isTotal label="Net received" amount={moneyReceived - moneyRefunded} />
-        <MetadataText>Counted on the day the money moved, whatever the order's date.</MetadataText>
+        <MetadataText>Counted on the day the money moved.</MetadataText>
       </CardSection>
     </Card>
   );

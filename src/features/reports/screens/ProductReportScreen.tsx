@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { usePagedList } from '@/api';
 import type { ProductReportSort, RankedProduct } from '@/api/generated';
 import { getProductReportInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { SegmentedControl, Text, type RecordRowProps } from '@/components/ui';
+import { SegmentedControl, type RecordRowProps } from '@/components/ui';
 import { DetailScreen } from '@/features/navigation';
-import { formatCount, joinMetadata, useFormatters } from '@/utils';
+import { formatCount } from '@/utils';
 
 import { PeriodToolbar } from '../components/PeriodToolbar';
 import { RankingList } from '../components/RankingList';
@@ -17,25 +17,22 @@ const SORT_OPTIONS: { value: ProductReportSort; label: string }[] = [
   { value: 'units', label: 'By units' },
 ];
 
+function getRowProps({ id, name, sku, units, revenue }: RankedProduct): RecordRowProps {
+  return {
+    title: name,
+    metadata: sku,
+    badge: { label: formatCount(units, 'unit'), tone: 'neutral' },
+    amount: revenue,
+    onPress: () => router.push(`/products/${id}`),
+  };
+}
+
 export function ProductReportScreen(): ReactElement {
   const selection = usePeriodSelection();
   const [sort, setSort] = useState<ProductReportSort>('revenue');
-  const { formatMoney } = useFormatters();
   const products = usePagedList(
     getProductReportInfiniteOptions({ query: { ...selection.query, sort } }),
   );
-
-  function getRowProps({ id, name, sku, units, revenue }: RankedProduct): RecordRowProps {
-    const unitsText = formatCount(units, 'unit');
-    const figures =
-      sort === 'revenue'
-        ? { metadata: joinMetadata(sku, unitsText), amount: revenue }
-        : {
-            metadata: joinMetadata(sku, formatMoney(revenue)),
-            metadataTrailing: <Text variant="heading">{unitsText}</Text>,
-          };
-    return { ...figures, title: name, onPress: () => router.push(`/products/${id}`) };
-  }
 
   return (
     <DetailScreen title="Product report" query={products}>
