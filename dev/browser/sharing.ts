@@ -13,6 +13,7 @@ function saveBlob(blob: Blob, fileName: string): void {
 
 /** Copies text to the clipboard and saves files as downloads. A PDF is saved as its HTML source. */
 export const browserSharing: Sharing = {
+  copyText: (text) => navigator.clipboard.writeText(text),
   shareText: (text) => navigator.clipboard.writeText(text),
 
   sharePdf({ html, fileName }) {

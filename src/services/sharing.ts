@@ -1,3 +1,4 @@
+import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -5,8 +6,9 @@ import { Share } from 'react-native';
 
 import { sanitizeFileName } from './localFile';
 
-/** Opens the system share sheet. Each `fileName` includes its extension. */
+/** Passes content to other apps, by the clipboard or the share sheet. Each `fileName` includes its extension. */
 export interface Sharing {
+  copyText: (text: string) => Promise<void>;
   /** Shares plain text, which may be or contain a link. */
   shareText: (text: string) => Promise<void>;
   sharePdf: (document: { html: string; fileName: string }) => Promise<void>;
@@ -29,6 +31,10 @@ function getCacheFile(fileName: string): File {
 }
 
 export const nativeSharing: Sharing = {
+  async copyText(text) {
+    await setStringAsync(text);
+  },
+
   async shareText(text) {
     await Share.share({ message: text });
   },

@@ -67,6 +67,7 @@ export function createTestServices() {
       openAsBlob(fileURLToPath(file.uri), { type: file.mimeType }),
     ),
     sharing: jest.mocked<Sharing>({
+      copyText: jest.fn().mockResolvedValue(undefined),
       shareText: jest.fn().mockResolvedValue(undefined),
       sharePdf: jest.fn().mockResolvedValue(undefined),
       shareDownload: jest.fn().mockResolvedValue(undefined),

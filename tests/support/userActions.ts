@@ -4,7 +4,13 @@ const PRESSABLE_ROLE = /^(button|link|tab|radio|checkbox|switch|menuitem|combobo
 
 /** Waits for the one enabled control with this accessible name, and presses it. */
 export async function pressControl(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(PRESSABLE_ROLE, { name, disabled: false }));
+  const control = await screen.findByRole(PRESSABLE_ROLE, { name, disabled: false });
+  // A native switch handles the touch itself, and reports only its new value.
+  if (typeof control.props.value === 'boolean') {
+    await fireEvent(control, 'valueChange', !control.props.value);
+  } else {
+    await userEvent.press(control);
+  }
 }
 
 /** Waits for the text input with this label, and replaces its text. */

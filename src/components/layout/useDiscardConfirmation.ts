@@ -10,12 +10,15 @@ interface DiscardConfirmation {
 }
 
 /** While `isDirty`, asks before any navigation removes the screen, back gestures included. */
-export function useDiscardConfirmation(isDirty: boolean): DiscardConfirmation {
+export function useDiscardConfirmation(
+  isDirty: boolean,
+  confirmation = discardConfirmation,
+): DiscardConfirmation {
   const confirm = useConfirm();
   const [isLeaving, setIsLeaving] = useState(false);
 
   const disablePrevention = usePreventRemove(isDirty && !isLeaving, ({ repeat }) => {
-    void confirm(discardConfirmation).then((isConfirmed) => {
+    void confirm(confirmation).then((isConfirmed) => {
       if (!isConfirmed) return;
       setIsLeaving(true);
       repeat();

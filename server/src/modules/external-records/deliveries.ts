@@ -34,11 +34,12 @@ export interface Delivery<ExternalRecord> {
 }
 
 export async function lockDeliveries<ExternalRecord extends AnyRecord>(
-  { transaction }: ExternalSync,
+  { transaction, prepareBatch }: ExternalSync,
   recordType: ExternalVersion['recordType'],
   records: ExternalRecord[],
   getKey: (record: ExternalRecord) => string,
 ): Promise<Delivery<ExternalRecord>[]> {
+  await prepareBatch?.();
   const keyedRecords = records.map((record) => ({ record, keyHash: hashText(getKey(record)) }));
   const keyHashes = keyedRecords.map(({ keyHash }) => keyHash);
   const versions = await lockVersions(transaction, recordType, keyHashes);

@@ -13,6 +13,7 @@ export interface ExternalSync {
   /** A sync that has rejected a record is rolled back. */
   rejectedCount: number;
   catalogChanges: CatalogChanges;
+  prepareBatch?: () => Promise<void>;
   issueInvoiceNumbers: (count: number) => Promise<string[]>;
   addRollupIncrements: (increments: RollupIncrements) => Promise<void>;
 }

@@ -1,5 +1,6 @@
 import { TransactionRollbackError } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
+import { createStatisticsRefresher } from '../../db/table-statistics.ts';
 import { runInTransaction } from '../../db/transaction.ts';
 import {
   applyStagedRollups,
@@ -24,6 +25,7 @@ export async function runImportSync(
 ): Promise<{ isCommitted: boolean }> {
   try {
     await changeStoreRecords({ ...context, user: null }, async (transaction) => {
+      const refreshStatistics = createStatisticsRefresher(transaction.database);
       const willCommit = (): boolean => !isDryRun && sync.rejectedCount === 0;
       const sync: ExternalSync = {
         transaction,
@@ -31,6 +33,7 @@ export async function runImportSync(
         shouldNotify: false,
         rejectedCount: 0,
         catalogChanges: createCatalogChanges(),
+        prepareBatch: refreshStatistics,
         issueInvoiceNumbers: async (count) =>
           willCommit() ? reserveInvoiceNumbers(context, count) : [],
         addRollupIncrements: async (increments) => {
@@ -43,6 +46,7 @@ export async function runImportSync(
       if (!willCommit()) throw new TransactionRollbackError();
       await saveCatalogChanges(transaction, sync.catalogChanges);
       await applyStagedRollups(transaction);
+      await refreshStatistics();
     });
     return { isCommitted: true };
   } catch (error) {

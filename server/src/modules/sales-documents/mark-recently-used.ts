@@ -26,8 +26,8 @@ async function updateLastUse(
 ): Promise<void> {
   await database.execute(sql`
     update ${table} set last_used_at = ${now}
-    where (store_id, id) in (
-      select store_id, id from ${table} where ${matchRecords(table, store.id, ids)}
+    where store_id = ${store.id} and id = any(array(
+      select id from ${table} where ${matchRecords(table, store.id, ids)}
       for no key update skip locked
-    )`);
+    ))`);
 }

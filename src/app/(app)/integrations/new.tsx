@@ -1,0 +1,1 @@
+export { NewIntegrationScreen as default } from '@/features/integrations';

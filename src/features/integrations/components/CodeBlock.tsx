@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { IconButton, Text } from '@/components/ui';
+
+import { useTextSharing } from '../hooks/useTextSharing';
+
+interface CodeBlockProps {
+  text: string;
+  /** Names the text, and adds a button that copies it. */
+  copyLabel?: string;
+}
+
+export function CodeBlock({ text, copyLabel }: CodeBlockProps): ReactElement {
+  const { copyText } = useTextSharing();
+  return (
+    <View className="flex-row items-start rounded-control bg-surface-muted">
+      <Text selectable variant="metadata" className="flex-1 px-3 py-3" style={styles.code}>
+        {text}
+      </Text>
+      {copyLabel ? (
+        <IconButton
+          icon="copy-outline"
+          accessibilityLabel={`Copy ${copyLabel}`}
+          onPress={() => copyText(text, copyLabel)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), lineHeight: 20 },
+});
