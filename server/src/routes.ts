@@ -32,6 +32,7 @@ import { storeRoutes } from './modules/stores/routes.ts';
 import { trafficRoutes } from './modules/traffic/routes.ts';
 import { unreadCountRoutes } from './modules/unread-counts/routes.ts';
 import { userRoutes } from './modules/users/routes.ts';
+import { widgetRoutes } from './modules/widget/routes.ts';
 
 export const routes: Route[] = [
   ...healthRoutes,
@@ -41,6 +42,7 @@ export const routes: Route[] = [
   ...deletionRequestRoutes,
   ...metricRoutes,
   ...overviewRoutes,
+  ...widgetRoutes,
   ...orderRoutes,
   ...quoteRoutes,
   ...customerRoutes,
