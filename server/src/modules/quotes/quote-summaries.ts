@@ -1,6 +1,8 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
-import { matchRecord } from '../../db/expressions.ts';
+import type { Database } from '../../db/database.ts';
+import { matchRecord, type QueryClauses } from '../../db/expressions.ts';
+import type { Preparable } from '../../db/prepared-query.ts';
 import { customers } from '../customers/tables.ts';
 import type { QuoteSummary } from './schemas.ts';
 import { quotes } from './tables.ts';
@@ -8,8 +10,16 @@ import { quotes } from './tables.ts';
 /** Reads list rows. `condition` and `orderBy` can use the columns of `quotes` and `customers`. */
 export function selectQuoteSummaries(
   { database, store }: StoreContext,
-  { condition, orderBy, limit }: { condition: SQL | undefined; orderBy: SQL[]; limit: number },
+  clauses: QueryClauses,
 ): Promise<QuoteSummary[]> {
+  return buildQuoteSummaryQuery(database, store.id, clauses);
+}
+
+export function buildQuoteSummaryQuery(
+  database: Database,
+  storeId: string | Placeholder,
+  { condition, orderBy, limit }: QueryClauses,
+): Promise<QuoteSummary[]> & Preparable<QuoteSummary[]> {
   const { id, number, customerId, status, itemCount, total, expiresAt, createdAt } = quotes;
   return database
     .select({
@@ -25,7 +35,7 @@ export function selectQuoteSummaries(
     })
     .from(quotes)
     .innerJoin(customers, matchRecord(customers, quotes.storeId, quotes.customerId))
-    .where(and(eq(quotes.storeId, store.id), condition))
+    .where(and(eq(quotes.storeId, storeId), condition))
     .orderBy(...orderBy)
     .limit(limit);
 }

@@ -20,26 +20,26 @@ const METRICS: Record<
   totalSales: {
     title: 'Total sales',
     icon: 'trending-up-outline',
-    caption: 'The orders below, after discounts and refunds',
+    caption: 'After discounts and refunds',
     emptyTitle: 'No orders in this period',
   },
   grossSales: {
     title: 'Gross sales',
     icon: 'pricetags-outline',
-    caption: 'The orders below, before discounts and refunds',
+    caption: 'Before discounts and refunds',
     emptyTitle: 'No orders in this period',
   },
   paid: {
     title: 'Paid',
     icon: 'checkmark-circle-outline',
-    caption: 'Paid so far on the orders below',
-    emptyTitle: "Nothing paid on this period's orders",
+    caption: "Paid so far on this period's orders",
+    emptyTitle: 'No paid orders in this period',
   },
   outstanding: {
     title: 'Outstanding',
     icon: 'time-outline',
-    caption: 'Still due on the orders below',
-    emptyTitle: "Nothing due on this period's orders",
+    caption: "Still due on this period's orders",
+    emptyTitle: 'No unpaid orders in this period',
   },
 };
 
