@@ -83,7 +83,10 @@ async function connectReceiver(url: string, accessToken: string, conversationId:
 
 /** Emits `message` again after a reconnection or a failure, until the server confirms it. */
 function sendUntilConfirmed(socket: Socket, message: { id: string }) {
-  const emitMessage = () => void (socket.connected && socket.emit('message:send', message));
+  function emitMessage() {
+    if (socket.connected) socket.emit('message:send', message);
+  }
+
   return new Promise<void>((resolve) => {
     socket
       .on('connect', emitMessage)

@@ -36,6 +36,17 @@ test('thread and photo', async ({ app, page }) => {
   await page.getByRole('button', { name: 'Photo Pallet.jpg' }).click();
   await app.capture('chat-photo');
   await app.checkAccessibility();
+  await page.getByRole('img', { name: 'Pallet.jpg' }).dblclick();
+  await app.capture('chat-photo-zoomed');
+});
+
+test('a sent quote', async ({ app, page }) => {
+  await app.open('/chats');
+  await page
+    .getByRole('button', { name: /Quote Q-/ })
+    .first()
+    .click();
+  await app.capture('chat-quote');
 });
 
 test('sending attachments', async ({ app, page }) => {

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { setTimeout as delay } from 'node:timers/promises';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Pool, type PoolClient } from 'pg';
@@ -9,6 +10,8 @@ import type { SocketServer } from './socket-types.ts';
 /** Fits the longest valid message with every character escaped. */
 const MAX_PACKET_BYTES = 100_000;
 const CLOSE_RETRY_DELAY_MS = 10;
+/** A suspended phone never answers the closing handshake, for which the default wait is 30 s. */
+const CLOSING_HANDSHAKE_TIMEOUT_MS = 1000;
 
 /** `close` disconnects the sockets, and closes `httpServer` once its requests have finished. */
 export function createSocketServer(
@@ -27,8 +30,15 @@ export function createSocketServer(
     }),
   });
 
+  const upgradedConnections = trackUpgradedConnections(httpServer);
+
   async function close(): Promise<void> {
+    const timer = setTimeout(() => {
+      for (const connection of upgradedConnections) connection.destroy();
+    }, CLOSING_HANDSHAKE_TIMEOUT_MS);
     await io.close();
+    clearTimeout(timer);
+
     void pool.end();
     // An adapter that is closed while it connects keeps that connection until it is closed again.
     while (!pool.ended) {
@@ -38,6 +48,15 @@ export function createSocketServer(
   }
 
   return { io, close };
+}
+
+function trackUpgradedConnections(httpServer: HttpServer): Set<Duplex> {
+  const connections = new Set<Duplex>();
+  httpServer.on('upgrade', (_request, connection) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
+  return connections;
 }
 
 function createAdapterPool({ configuration, logger }: Dependencies): Pool {

@@ -32,7 +32,7 @@ export const newMessageSchema = z
   })
   .refine(({ text = '', attachmentIds = [] }) => text !== '' || attachmentIds.length > 0, {
     path: ['text'],
-    message: 'is required when attachmentIds is empty',
+    error: 'is required when attachmentIds is empty',
   })
   .meta({
     id: 'NewMessage',

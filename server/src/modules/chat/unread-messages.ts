@@ -19,9 +19,15 @@ export function selectUnreadCount(
     eq(unreadMessages.userId, userId),
     conversationId === undefined ? undefined : eq(unreadMessages.conversationId, conversationId),
   );
+  // The order makes PostgreSQL use the primary key. A bare LIMIT invites a sequential scan.
   return sql<number>`(
     select count(*)::integer
-    from (select from ${unreadMessages} where ${condition} limit ${MAX_UNREAD_COUNT}) as unread)`;
+    from (
+      select from ${unreadMessages}
+      where ${condition}
+      order by ${unreadMessages.conversationId}, ${unreadMessages.sequence}
+      limit ${MAX_UNREAD_COUNT}
+    ) as unread)`;
 }
 
 export async function countUnreadMessages(

@@ -9,6 +9,7 @@ import { createSmallImage } from '../../../tests/support/photos.ts';
 import { createTestStore } from '../../../tests/support/test-store.ts';
 import { deleteUnsentMedia } from './delete-unsent-media.ts';
 import { getIncomingDirectory } from './media-files.ts';
+import { getDownloadableMedia } from './send-media.ts';
 
 const TWENTY_MEGABYTES = 20 * 1024 * 1024;
 
@@ -136,6 +137,20 @@ test("a download needs the token of one of the store's users", async () => {
     await store.anonymous.get(downloadPath).expect(401);
     await otherStore.owner.get(downloadPath).expect(404);
   }
+});
+
+test('a customer may download a file only once it is sent in their own conversation', async () => {
+  const store = await createMediaStore();
+  const [recipient, otherCustomer] = [await createCustomer(store), await createCustomer(store)];
+  const { id } = await readBody(postMedia(store.owner));
+  const requestAs = (customer: { id: string }) =>
+    getDownloadableMedia(store.getContext(), { id, variant: 'full', customerId: customer.id });
+  await expect(requestAs(recipient)).rejects.toMatchObject({ code: 'not_found' });
+
+  await sendOwnerMessage(store, recipient, { attachmentIds: [id] });
+
+  await expect(requestAs(recipient)).resolves.toMatchObject({ id });
+  await expect(requestAs(otherCustomer)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 test('a file has no thumbnail', async () => {

@@ -39,7 +39,7 @@ export async function sendMedia(
   }
 }
 
-async function getDownloadableMedia(
+export async function getDownloadableMedia(
   { database, store }: StoreContext,
   { id, variant, customerId }: Download,
 ): Promise<Media> {
