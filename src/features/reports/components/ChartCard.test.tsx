@@ -19,7 +19,7 @@ function renderChart(growthRate: number | null = 0.5) {
 }
 
 function performAction(actionName: string) {
-  return fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  return fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 }
@@ -27,7 +27,7 @@ function performAction(actionName: string) {
 test('screen readers get the chart as a summary', async () => {
   await renderChart();
 
-  expect(screen.getByRole('slider')).toHaveAccessibleName(
+  expect(screen.getByRole('adjustable')).toHaveAccessibleName(
     'Total sales chart. $30.00 in total. Highest: January, $20.00. A year earlier: $20.00.',
   );
 });
@@ -35,7 +35,7 @@ test('screen readers get the chart as a summary', async () => {
 test('the latest point is selected at first', async () => {
   await renderChart();
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'February: $10.00 · year before $15.00',
   });
 });
@@ -46,7 +46,7 @@ test('a screen reader steps through the points and stops at the last', async () 
   await performAction('increment');
   await performAction('increment');
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: 'March: — · year before $7.00',
   });
 });

@@ -40,7 +40,8 @@ export function InteractiveChart({ title, ...chartProps }: InteractiveChartProps
   return (
     <View
       accessible
-      role="slider"
+      // With `role="slider"`, iOS does not set the trait that enables the two actions.
+      accessibilityRole="adjustable"
       accessibilityLabel={`${title} chart. ${labels.summary}`}
       aria-valuemin={0}
       aria-valuemax={points.length - 1}
