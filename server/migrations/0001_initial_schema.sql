@@ -640,7 +640,7 @@ CREATE INDEX "customers_by_company" ON "customers" USING btree ("store_id","comp
 CREATE INDEX "customers_by_registration" ON "customers" USING btree ("store_id","registered_at");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("store_id","sort_name","id") WHERE not "customers"."is_guest";--> statement-breakpoint
 CREATE INDEX "customers_by_last_use" ON "customers" USING btree ("store_id","last_used_at","id") WHERE not "customers"."is_guest";--> statement-breakpoint
-CREATE INDEX "customers_by_trigram" ON "customers" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128) WHERE not "customers"."is_guest";--> statement-breakpoint
+CREATE INDEX "customers_by_trigram" ON "customers" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "inventory_levels_by_location" ON "inventory_levels" USING btree ("store_id","location_id");--> statement-breakpoint
 CREATE INDEX "invoices_by_creation" ON "invoices" USING btree ("store_id","created_at","order_id");--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("store_id","customer_id","created_at","order_id");--> statement-breakpoint
@@ -672,6 +672,7 @@ CREATE INDEX "payments_by_customer" ON "payments" USING btree ("store_id","custo
 CREATE INDEX "payments_unapplied_by_receipt" ON "payments" USING btree ("store_id","received_at","id") WHERE "payments"."unapplied" > 0;--> statement-breakpoint
 CREATE INDEX "payments_unapplied_by_customer" ON "payments" USING btree ("store_id","customer_id") WHERE "payments"."unapplied" > 0;--> statement-breakpoint
 CREATE INDEX "products_low_stock" ON "products" USING btree ("store_id","sort_name","id") WHERE "products"."is_low_stock" and "products"."active";--> statement-breakpoint
+CREATE INDEX "products_inactive" ON "products" USING btree ("store_id","sort_name","id") WHERE not "products"."active";--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","sort_name","id");--> statement-breakpoint
 CREATE INDEX "products_by_last_use" ON "products" USING btree ("store_id","last_used_at","id");--> statement-breakpoint
 CREATE INDEX "products_by_trigram" ON "products" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint

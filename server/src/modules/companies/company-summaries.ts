@@ -3,6 +3,7 @@ import { matchRecords } from '../../db/expressions.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { customerCompanyCondition } from '../customers/customer-summaries.ts';
 import { customers } from '../customers/tables.ts';
+import { defineBestMatchQuery } from '../search/find-best-matches.ts';
 import { parseSearchTerms } from '../search/search-terms.ts';
 import type { Searchable } from '../search/searchable.ts';
 import type { CompanySummary } from './schemas.ts';
@@ -24,3 +25,5 @@ export const searchableCompanies: Searchable<CompanySummary> = {
   selectSummaries: ({ database, store }, ids) =>
     selectSummaries(database, { storeId: store.id, ids }),
 };
+
+export const findCompanyIds = defineBestMatchQuery(searchableCompanies);

@@ -5,7 +5,7 @@ import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { customerCompanyCondition } from '../customers/customer-summaries.ts';
 import { listCustomers } from '../customers/list-customers.ts';
-import { listRecentDocuments } from '../customers/recent-documents.ts';
+import { defineRecentDocumentQuery } from '../customers/recent-documents.ts';
 import { customers } from '../customers/tables.ts';
 import { customerSales } from '../rollups/tables.ts';
 import { allTimeSalesCondition } from '../sales-documents/document-customer.ts';
@@ -28,14 +28,20 @@ const selectCompany = definePreparedQuery('select_company_detail', (database) =>
     .groupBy(companies.storeId, companies.id),
 );
 
+const selectRecentDocuments = defineRecentDocumentQuery(
+  'select_company_recent',
+  sql`array(
+    select id from ${customers}
+    where store_id = ${sql.placeholder('storeId')} and company_id = ${sql.placeholder('companyId')}
+  )`,
+);
+
 export async function getCompany(context: StoreContext, companyId: string): Promise<CompanyDetail> {
-  const storeId = context.store.id;
-  const contactIds = sql`array(select id from ${customers} where store_id = ${storeId} and company_id = ${companyId})`;
-  const [[company], contacts, recentDocuments] = await Promise.all([
-    selectCompany(context.database, { storeId, companyId }),
+  const [[company], contacts, { orders, quotes }] = await Promise.all([
+    selectCompany(context.database, { storeId: context.store.id, companyId }),
     listCustomers(context, { companyId }),
-    listRecentDocuments(context, contactIds),
+    selectRecentDocuments(context, { companyId }),
   ]);
   if (!company) throw createNotFoundError('company', companyId);
-  return { ...company, ...recentDocuments, contacts: contacts.items };
+  return { ...company, recentOrders: orders, recentQuotes: quotes, contacts: contacts.items };
 }

@@ -7,6 +7,7 @@ import {
   allTimeSalesCondition,
   documentCustomerFields,
 } from '../sales-documents/document-customer.ts';
+import { defineBestMatchQuery } from '../search/find-best-matches.ts';
 import { parseContactSearchTerms } from '../search/search-terms.ts';
 import type { Searchable } from '../search/searchable.ts';
 import type { CustomerSummary } from './schemas.ts';
@@ -48,3 +49,5 @@ export const searchableCustomers: Searchable<CustomerSummary> = {
   selectSummaries: ({ database, store }, ids) =>
     selectSummaries(database, { storeId: store.id, ids }),
 };
+
+export const findCustomerIds = defineBestMatchQuery(searchableCustomers);

@@ -10,7 +10,7 @@ import {
   documentCustomerFields,
 } from '../sales-documents/document-customer.ts';
 import { customerCompanyCondition, customerSummaryFields } from './customer-summaries.ts';
-import { listRecentDocuments } from './recent-documents.ts';
+import { defineRecentDocumentQuery } from './recent-documents.ts';
 import type { CustomerDetail } from './schemas.ts';
 import { customers } from './tables.ts';
 
@@ -28,14 +28,19 @@ const selectCustomer = definePreparedQuery('select_customer_detail', (database) 
     .where(matchRecord(customers, sql.placeholder('storeId'), sql.placeholder('customerId'))),
 );
 
+const selectRecentDocuments = defineRecentDocumentQuery(
+  'select_customer_recent',
+  sql`array[${sql.placeholder('customerId')}::uuid]`,
+);
+
 export async function getCustomer(
   context: StoreContext,
   customerId: string,
 ): Promise<CustomerDetail> {
-  const [[customer], recentDocuments] = await Promise.all([
+  const [[customer], { orders, quotes }] = await Promise.all([
     selectCustomer(context.database, { storeId: context.store.id, customerId }),
-    listRecentDocuments(context, sql`array[${customerId}::uuid]`),
+    selectRecentDocuments(context, { customerId }),
   ]);
   if (!customer) throw createNotFoundError('customer', customerId);
-  return { ...customer, ...recentDocuments };
+  return { ...customer, recentOrders: orders, recentQuotes: quotes };
 }

@@ -55,9 +55,7 @@ export const customers = pgTable(
       .on(table.storeId, table.companyId, table.sortName, table.id)
       .where(sql`${table.companyId} is not null`),
     index('customers_by_registration').on(table.storeId, table.registeredAt),
-    ...createSearchIndexes('customers', table).map((searchIndex) =>
-      searchIndex.where(sql`not ${table.isGuest}`),
-    ),
+    ...createSearchIndexes('customers', table, sql`not ${table.isGuest}`),
   ],
 );
 

@@ -5,6 +5,7 @@ import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { sumBy } from '../../db/rows.ts';
 import { inventoryLevels } from '../inventory/tables.ts';
 import { locations } from '../locations/tables.ts';
+import { defineBestMatchQuery } from '../search/find-best-matches.ts';
 import { parseSearchTerms } from '../search/search-terms.ts';
 import type { Searchable } from '../search/searchable.ts';
 import type { ProductSummary } from './schemas.ts';
@@ -45,3 +46,5 @@ export const searchableProducts: Searchable<ProductSummary> = {
   parseTerms: parseSearchTerms,
   selectSummaries,
 };
+
+export const findProductIds = defineBestMatchQuery(searchableProducts);

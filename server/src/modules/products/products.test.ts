@@ -6,6 +6,7 @@ import {
   getMainLocation,
   getProduct,
   listNames,
+  listPages,
 } from '../../../tests/support/directory-factories.ts';
 import { createOrder, createProduct } from '../../../tests/support/factories.ts';
 import { createTestStore, type TestStore } from '../../../tests/support/test-store.ts';
@@ -75,6 +76,18 @@ describe('POST /api/products', () => {
     const product = await createStockedProduct(store, 50, { sku: 'DRL' });
 
     expect(product.stock).toMatchObject([{ onHand: 50, reserved: 3, available: 47 }]);
+  });
+
+  it('notifies of stock that a count lowers to the threshold, but not of stock that starts low', async () => {
+    const store = await createTestStore();
+    await createStockedProduct(store, 1, { sku: 'NEW' });
+    const { id: productId } = await createStockedProduct(store, 20, { sku: 'DRL' });
+
+    await createStockedProduct(store, 5, { sku: 'DRL' });
+
+    expect((await listPages(store, '/api/notifications')).flat()).toMatchObject([
+      { content: { type: 'low_stock', productId } },
+    ]);
   });
 
   it("creates nothing when the stock names another store's location", async () => {

@@ -35,6 +35,9 @@ export const products = pgTable(
     index('products_low_stock')
       .on(table.storeId, table.sortName, table.id)
       .where(sql`${table.isLowStock} and ${table.active}`),
+    index('products_inactive')
+      .on(table.storeId, table.sortName, table.id)
+      .where(sql`not ${table.active}`),
     ...createSearchIndexes('products', table),
     check('products_price', sql`${table.price} >= 0`),
   ],

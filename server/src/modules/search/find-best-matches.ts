@@ -1,7 +1,14 @@
 import { and, eq, getTableName, like, type SQL, sql } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
-import { concatenateQueries, matchPrefix, type Searchable } from './searchable.ts';
+import {
+  buildLimit,
+  concatenateQueries,
+  createOpaqueParameter,
+  matchPrefix,
+  matchStoreInTrigramIndex,
+} from './search-expressions.ts';
+import type { Searchable } from './searchable.ts';
 
 export const MATCHES_PER_GROUP = 5;
 
@@ -36,26 +43,26 @@ export function defineBestMatchQuery(
 
 function buildMatchQuery({ table, keyColumn, visibilityCondition }: Searchable<unknown>): SQL {
   const { id, sortName, searchText, lastUsedAt } = table;
-  const storeId = sql.placeholder('storeId');
-  const limit = sql`limit ${MATCHES_PER_GROUP}`.inlineParams();
+  const storeId = createOpaqueParameter('storeId', 'uuid');
+  const limit = buildLimit(MATCHES_PER_GROUP);
   const isListed = and(eq(table.storeId, storeId), visibilityCondition);
-  const hasNamePrefix = matchPrefix(sortName, sql.placeholder('namePrefix'));
+  const hasNamePrefix = matchPrefix(sortName, createOpaqueParameter('namePrefix', 'text'));
   const hasKeyPrefix = keyColumn
-    ? matchPrefix(keyColumn, sql.placeholder('keyPrefix'))
+    ? matchPrefix(keyColumn, createOpaqueParameter('keyPrefix', 'text'))
     : sql`false`;
-  const hasWordsOnly = sql`${searchText} like all(${sql.placeholder('wordPatterns')})
+  const hasWordsOnly = sql`${searchText} like all(${createOpaqueParameter('wordPatterns', 'text[]')})
     and (${hasNamePrefix} or ${hasKeyPrefix}) is not true`;
   const hasTrigrams = and(
-    sql`${table.storeId}::text = ${storeId}`,
+    matchStoreInTrigramIndex(table.storeId, storeId),
     visibilityCondition,
-    ...INDEXED_PATTERN_NAMES.map((name) => like(searchText, sql.placeholder(name))),
+    ...INDEXED_PATTERN_NAMES.map((name) => like(searchText, createOpaqueParameter(name, 'text'))),
   );
 
   return sql`
     with recent_matches as materialized (
       select ${id} from (
         select * from ${table} where ${isListed}
-        order by ${lastUsedAt} desc, ${id} desc limit ${sql`${RECENT_ROW_COUNT}`.inlineParams()}
+        order by ${lastUsedAt} desc, ${id} desc ${buildLimit(RECENT_ROW_COUNT)}
       ) as ${table} where ${hasWordsOnly}
     ), trigram_matches as materialized (
       select ${id} from ${table} where ${hasTrigrams} and ${hasWordsOnly}

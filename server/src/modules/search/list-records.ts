@@ -3,7 +3,8 @@ import type { StoreContext } from '../../context.ts';
 import { createInputError } from '../../http/api-error.ts';
 import { createKeyset, type Page, PAGE_SIZE, toPage } from '../../http/pagination.ts';
 import type { SearchableListQuery } from './list-schemas.ts';
-import { concatenateQueries, loadSummaries, matchPrefix, type Searchable } from './searchable.ts';
+import { concatenateQueries, matchPrefix, matchStoreInTrigramIndex } from './search-expressions.ts';
+import { loadSummaries, type Searchable } from './searchable.ts';
 
 interface ListOptions extends SearchableListQuery {
   filterCondition?: SQL;
@@ -37,25 +38,22 @@ export async function listRecords<Summary extends { id: string }>(
   };
 }
 
-/** Matches the rows that contain every word of `query`. */
-export function matchWords({ table, parseTerms }: Searchable<unknown>, query: string): SQL {
-  const { wordPatterns } = parseTerms(query);
-  return and(...wordPatterns.map((pattern) => like(table.searchText, pattern))) ?? sql`false`;
-}
-
 function listSegments(
+  storeId: string,
   searchable: Searchable<unknown>,
   { query, sort, relatedMatchCondition }: ListOptions,
 ): Segment[] {
   const { keyColumn, parseTerms } = searchable;
-  const { sortName, lastUsedAt } = searchable.table;
+  const { sortName, searchText, lastUsedAt } = searchable.table;
   if (!query) return [{ sortColumn: sort === 'recent' ? lastUsedAt : sortName }];
 
-  const { namePrefix, keyPrefix } = parseTerms(query);
+  const { namePrefix, keyPrefix, wordPatterns } = parseTerms(query);
+  const isInStore = matchStoreInTrigramIndex(searchable.table.storeId, storeId);
+  const hasWords = and(...wordPatterns.map((pattern) => like(searchText, pattern))) ?? sql`false`;
   return [
     namePrefix ? { condition: matchPrefix(sortName, namePrefix), sortColumn: sortName } : undefined,
     keyColumn && { condition: matchPrefix(keyColumn, keyPrefix), sortColumn: keyColumn },
-    { condition: matchWords(searchable, query), sortColumn: sortName },
+    { condition: and(isInStore, hasWords), sortColumn: sortName },
     relatedMatchCondition && { condition: relatedMatchCondition, sortColumn: sortName },
   ].filter((segment) => segment !== undefined);
 }
@@ -66,7 +64,7 @@ async function selectListKeys(
   options: ListOptions,
 ): Promise<ListKey[]> {
   const { table, visibilityCondition } = searchable;
-  const segments = listSegments(searchable, options);
+  const segments = listSegments(store.id, searchable, options);
   const start = parseListCursor(options.cursor, segments.length);
   const isListed = and(eq(table.storeId, store.id), visibilityCondition, options.filterCondition);
 

@@ -1,6 +1,6 @@
 /* eslint-disable @typescript-eslint/explicit-function-return-type --
    Drizzle derives row types from the inferred types of column builders. */
-import { sql } from 'drizzle-orm';
+import { type SQL, sql } from 'drizzle-orm';
 import { type ExtraConfigColumn, index, type IndexBuilder, text } from 'drizzle-orm/pg-core';
 import { byteOrderedText, instant } from '../../db/columns.ts';
 
@@ -22,11 +22,18 @@ export function createSearchColumns() {
 export function createSearchIndexes(
   tableName: string,
   { storeId, id, sortName, searchText, lastUsedAt }: Record<SearchColumnName, ExtraConfigColumn>,
+  visibilityCondition?: SQL,
 ): IndexBuilder[] {
-  return [
+  const sortIndexes = [
     index(`${tableName}_by_name`).on(storeId, sortName, id),
     index(`${tableName}_by_last_use`).on(storeId, lastUsedAt, id),
-    // No other index has the cast, so a query that uses it cannot be planned as a scan of the store.
+  ];
+  return [
+    ...sortIndexes.map((sortIndex) =>
+      visibilityCondition ? sortIndex.where(visibilityCondition) : sortIndex,
+    ),
+    // No other index has the cast, so a query that names the store only through it must use this one.
+    // It is never partial, because the planner ignores the statistics of a partial index.
     index(`${tableName}_by_trigram`)
       .using('gin', sql`(${storeId}::text)`, searchText.op('gin_trgm_ops'))
       .with({ gin_pending_list_limit: PENDING_LIST_KILOBYTES }),

@@ -146,6 +146,7 @@ describe('products and companies', () => {
 
   it.each([
     ['%', 'Rags 100% cotton'],
+    ['100%', 'Rags 100% cotton'],
     ['_', 'Shim a_b'],
     ['a_b', 'Shim a_b'],
   ])('treats %j as plain characters', async (query, name) => {

@@ -4,7 +4,7 @@ import { splitWords } from './search-text.ts';
 const PHONE_QUERY_PATTERN = /^[^\p{L}%_]+$/u;
 const INTERNATIONAL_PREFIX_PATTERN = /^00(?=\d{5})/;
 const MIN_PHONE_DIGIT_COUNT = 3;
-const SHORT_WORD_PATTERN = /^[\p{Ll}\d]{1,2}$/u;
+const TRIGRAM_LENGTH = 3;
 
 export interface SearchTerms {
   /** Compared with `sortName`. */
@@ -34,6 +34,5 @@ export function parseContactSearchTerms(query: string): SearchTerms {
 
 /** One or two letters occur inside most records, so they match only the start of a word. */
 function toWordPattern(word: string): string {
-  const escapedWord = word.replaceAll(/[%_]/g, '\\$&');
-  return SHORT_WORD_PATTERN.test(word) ? `% ${escapedWord}%` : `%${escapedWord}%`;
+  return word.length < TRIGRAM_LENGTH ? `% ${word}%` : `%${word}%`;
 }

@@ -3,15 +3,32 @@ import { deburr } from 'es-toolkit/string';
 /** Keeps a B-tree entry and a cursor within their size limits. */
 const MAX_SORT_NAME_LENGTH = 200;
 
+/**
+ * "%" and "_" are spelled in capitals, which folded text never has otherwise. They then match only
+ * themselves, are no LIKE wildcards, and have trigrams.
+ */
+const CHARACTER_REPLACEMENTS: Record<string, string> = {
+  '%': 'PCT',
+  _: 'UDS',
+  "'": '',
+  '’': '',
+  ς: 'σ',
+};
+
+/** These scripts have no spaces between words, so each of their characters counts as one. */
+const UNSPACED_CHARACTER_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
+
 export interface SearchColumnValues {
   sortName: string;
   searchText: string;
 }
 
-/** Returns lowercase words without accents or apostrophes. "%" and "_" count as letters. */
+/** Returns the words of `text`, folded so that case, accents and punctuation do not matter. */
 export function splitWords(text: string): string[] {
-  const foldedText = deburr(text.normalize('NFKC').toLowerCase()).replaceAll(/['’]/g, '');
-  return foldedText.replaceAll('ς', 'σ').match(/[\p{L}\p{M}\p{N}%_]+/gu) ?? [];
+  const foldedText = deburr(text.normalize('NFKC').toLowerCase())
+    .replaceAll(/./gu, (character) => CHARACTER_REPLACEMENTS[character] ?? character)
+    .replaceAll(UNSPACED_CHARACTER_PATTERN, ' $& ');
+  return foldedText.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 }
 
 /** `searchText` has a space before every word, so that LIKE can match the start of one. */
@@ -19,9 +36,10 @@ export function deriveSearchColumns(
   name: string,
   otherFields: (string | null | undefined)[],
 ): SearchColumnValues {
-  const words = new Set(splitWords([name, ...otherFields].join(' ')));
+  const nameWords = splitWords(name);
+  const words = new Set([...nameWords, ...splitWords(otherFields.join(' '))]);
   return {
-    sortName: splitWords(name).join(' ').slice(0, MAX_SORT_NAME_LENGTH).toWellFormed(),
+    sortName: nameWords.join(' ').slice(0, MAX_SORT_NAME_LENGTH).toWellFormed(),
     searchText: ['', ...words].join(' '),
   };
 }

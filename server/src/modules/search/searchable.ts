@@ -1,4 +1,4 @@
-import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { StoreContext } from '../../context.ts';
 import { indexById } from '../../db/rows.ts';
@@ -17,11 +17,6 @@ export interface Searchable<Summary> {
   selectSummaries: (context: StoreContext, ids: string[]) => Promise<Summary[]>;
 }
 
-/** A range rather than LIKE, so that a prepared statement can use the index too. */
-export function matchPrefix(column: Column, prefix: string | Placeholder): SQL {
-  return sql`(${column} >= ${prefix} and ${column} < (${prefix} || chr(1114111)))`;
-}
-
 /** Returns the list rows in the order of `ids`. */
 export async function loadSummaries<Summary extends { id: string }>(
   context: StoreContext,
@@ -31,12 +26,4 @@ export async function loadSummaries<Summary extends { id: string }>(
   if (ids.length === 0) return [];
   const summariesById = indexById(await selectSummaries(context, ids));
   return ids.flatMap((id) => summariesById.get(id) ?? []);
-}
-
-/** PostgreSQL runs the branches in order, and starts none after an outer LIMIT is reached. */
-export function concatenateQueries(queries: SQL[]): SQL {
-  return sql.join(
-    queries.map((query) => sql`(${query})`),
-    sql` union all `,
-  );
 }

@@ -9,14 +9,20 @@ export function useConfirmExistingSku(): (product: NewProduct) => Promise<boolea
   const showErrorFeedback = useErrorFeedback();
   const { formatMoney } = useFormatters();
 
-  async function confirmExistingSku({ id, sku, openingStock = [] }: NewProduct): Promise<boolean> {
+  async function confirmExistingSku({
+    id,
+    sku,
+    active,
+    openingStock = [],
+  }: NewProduct): Promise<boolean> {
     const [existing] = (await listProducts({ query: { sku } })).data.items;
     // The same id means that this form created the product and the response was lost.
     if (!existing || existing.id === id) return true;
     const fields = openingStock.length > 0 ? 'name, price and stock on hand' : 'name and price';
+    const saleChange = active ? ' It goes back on sale.' : ' It will no longer be for sale.';
     return confirm({
       title: `Update ${existing.sku}?`,
-      message: `This SKU belongs to ${existing.name}, at ${formatMoney(existing.price)}. Saving replaces its ${fields}.`,
+      message: `This SKU belongs to ${existing.name}, at ${formatMoney(existing.price)}. Saving replaces its ${fields}.${active === existing.active ? '' : saleChange}`,
       confirmLabel: 'Update product',
       cancelLabel: 'Keep editing',
     });
