@@ -113,7 +113,7 @@ test('offline, the switches are disabled with a reason', async () => {
 
   await app.setConnected(false);
 
-  expect(await screen.findByText(/turn integrations on or off/)).toBeVisible();
+  expect(await screen.findByText(/Reconnect to make changes/)).toBeVisible();
   expect(screen.getByRole('switch', { name: 'Customer portal' }).props.disabled).toBe(true);
 });
 

@@ -20,7 +20,7 @@ export const INTEGRATION_KINDS: Record<IntegrationKind, KindDefinition> = {
     name: 'Online store',
     icon: 'storefront-outline',
     tone: 'info',
-    summary: 'Orders, payments, customers and stock',
+    summary: 'Orders, payments and stock',
     syncLabel: 'Last sync',
     neverSyncedLabel: 'Nothing received yet',
     disabledConsequence:
@@ -31,7 +31,7 @@ export const INTEGRATION_KINDS: Record<IntegrationKind, KindDefinition> = {
       {
         icon: 'receipt-outline',
         title: 'Orders as they come in',
-        subtitle: 'With their invoices, and a notification for your team',
+        subtitle: 'With an invoice and a notification',
       },
       {
         icon: 'wallet-outline',
@@ -46,7 +46,7 @@ export const INTEGRATION_KINDS: Record<IntegrationKind, KindDefinition> = {
       {
         icon: 'key-outline',
         title: 'One secret key',
-        subtitle: "Your store's developer uses it to send the data",
+        subtitle: 'Your developer connects with it',
       },
     ],
   },
@@ -87,7 +87,7 @@ export const INTEGRATION_KINDS: Record<IntegrationKind, KindDefinition> = {
     name: 'Customer portal',
     icon: 'link-outline',
     tone: 'accent',
-    summary: 'Private links to quotes, invoices and chat',
+    summary: 'Links to quotes, invoices and chat',
     syncLabel: 'Last used',
     neverSyncedLabel: 'Not used yet',
     disabledConsequence:

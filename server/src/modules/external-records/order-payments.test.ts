@@ -150,7 +150,7 @@ describe('a payment record', () => {
     expect(await listPaymentAmounts(store)).toEqual([10_000]);
   });
 
-  test('counts only beyond the instalments that make up a paid order', async () => {
+  test('counts only beyond the installments that make up a paid order', async () => {
     const { store, syncOrder, putPayment } = await createStorefront();
     await syncOrder({ paidAmount: 10_000 });
 

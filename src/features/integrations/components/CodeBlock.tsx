@@ -15,9 +15,11 @@ export function CodeBlock({ text, copyLabel }: CodeBlockProps): ReactElement {
   const { copyText } = useTextSharing();
   return (
     <View className="flex-row items-start rounded-control bg-surface-muted">
-      <Text selectable variant="metadata" className="flex-1 px-3 py-3" style={styles.code}>
-        {text}
-      </Text>
+      <View className="flex-1 p-3">
+        <Text selectable variant="metadata" style={styles.code}>
+          {text}
+        </Text>
+      </View>
       {copyLabel ? (
         <IconButton
           icon="copy-outline"

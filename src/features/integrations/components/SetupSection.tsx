@@ -3,15 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Integration } from '@/api/generated';
-import {
-  Badge,
-  Card,
-  CardSection,
-  MetadataText,
-  SectionHeader,
-  Text,
-  TextLink,
-} from '@/components/ui';
+import { Card, CardSection, MetadataText, SectionHeader, Text, TextLink } from '@/components/ui';
 import { useFormatters } from '@/utils';
 
 import { CodeBlock } from './CodeBlock';
@@ -25,8 +17,12 @@ interface StepProps {
 function Step({ number, text, children }: StepProps): ReactElement {
   return (
     <CardSection className="flex-row items-start gap-2.5">
-      <Badge label={String(number)} tone="info" />
-      <View className="flex-1 gap-2">
+      <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-info-tint px-1">
+        <Text variant="caption" weight="semibold" tone="info">
+          {number}
+        </Text>
+      </View>
+      <View className="flex-1 gap-2 pt-0.5">
         <Text>{text}</Text>
         {children}
       </View>

@@ -37,7 +37,7 @@ function AvailableSection({ integrations }: { integrations: Integration[] }): Re
 
 export function IntegrationsScreen(): ReactElement {
   const integrations = useQuery(listIntegrationsOptions());
-  const offlineReason = useOfflineReason('turn integrations on or off');
+  const offlineReason = useOfflineReason('make changes');
 
   return (
     <DetailScreen title="Integrations" query={integrations}>
@@ -58,7 +58,7 @@ export function IntegrationsScreen(): ReactElement {
               <Row
                 icon="cloud-upload-outline"
                 title="Import from CSV"
-                subtitle="Shopify, WooCommerce or your own files"
+                subtitle="Shopify, WooCommerce and others"
                 onPress={() => router.push('/import')}
               />
             </Card>
