@@ -4,6 +4,10 @@ const APPLICATION_ID = 'com.tillside.app';
 const BRAND_COLOR = '#2563EB';
 const DARK_BACKGROUND_COLOR = '#0B1220';
 
+// The name must equal WIDGET_NAME in src/services/widget/homeWidget.ts.
+const WIDGET = { name: 'SalesWidget', description: 'Total sales today, and unpaid orders.' };
+const WIDGET_LABEL = 'Sales today';
+
 const config: ExpoConfig = {
   name: 'Tillside',
   slug: 'tillside',
@@ -53,7 +57,43 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND_COLOR,
+        enableRemoteNotifications: false,
+      },
+    ],
+    'expo-background-task',
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: `group.${APPLICATION_ID}`,
+        widgets: [
+          { ...WIDGET, displayName: WIDGET_LABEL, ios: { supportedFamilies: ['systemSmall'] } },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        widgets: [
+          {
+            ...WIDGET,
+            label: WIDGET_LABEL,
+            previewImage: './assets/widget-preview.png',
+            minWidth: '110dp',
+            minHeight: '110dp',
+            targetCellWidth: 2,
+            targetCellHeight: 2,
+            resizeMode: 'horizontal',
+            updatePeriodMillis: 30 * 60 * 1000,
+          },
+        ],
+      },
+    ],
     [
       '@react-native-community/datetimepicker',
       { android: { datePicker: { colorAccent: { light: BRAND_COLOR, dark: '#93C5FD' } } } },

@@ -13,10 +13,7 @@ function loadServices(): Services {
     return require<typeof import('./browser/browserServices')>('./browser/browserServices')
       .browserServices;
   }
-  const { nativeServices } = require<
-    typeof import('@/services/nativeServices')
-  >('@/services/nativeServices');
-  return { ...nativeServices, urlScheme: 'http' };
+  return require<typeof import('./phoneServices')>('./phoneServices').phoneServices;
 }
 
 const services = loadServices();

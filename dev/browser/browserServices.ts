@@ -3,6 +3,9 @@ import { nativeFilePicker } from '@/services/filePicker';
 import { serverSignInService } from '@/services/signInService';
 import { serverSocketService } from '@/services/socketService';
 
+import { createMemoryHomeWidget } from '../stand-ins/memoryHomeWidget';
+import { createMemoryNotificationTray } from '../stand-ins/memoryNotificationTray';
+import { createScriptedPushGateway } from '../stand-ins/scriptedPushGateway';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserImageCompressor } from './imageCompressor';
 import { browserNetworkStatus } from './networkStatus';
@@ -22,4 +25,10 @@ export const browserServices: Services = {
   imageCompressor: browserImageCompressor,
   uploader: browserUploader,
   sharing: browserSharing,
+  pushGateway: createScriptedPushGateway(),
+  notificationTray: createMemoryNotificationTray(),
+  homeWidget: createMemoryHomeWidget(),
 };
+
+// Lets the browser's console and the browser tests script the stand-ins.
+Object.assign(globalThis, { services: browserServices });

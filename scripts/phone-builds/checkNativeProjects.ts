@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { cpSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 
+import { checkBackgroundFeatures } from './checkBackgroundFeatures';
 import { ROOT_DIRECTORY, runExpo } from './runExpo';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'index.tsx', 'assets', 'src'];
@@ -50,4 +51,5 @@ export function checkNativeProjects(projectDirectory: string): void {
 
   checkAndroidProject(path.join(projectDirectory, 'android'));
   checkIosProject(path.join(projectDirectory, 'ios'));
+  checkBackgroundFeatures(projectDirectory);
 }

@@ -4,11 +4,14 @@ import type { FilePicker } from './filePicker';
 import type { ImageCompressor } from './imageCompressor';
 import type { DatePickerProps } from './NativeDatePicker';
 import type { NetworkStatus } from './networkStatus';
+import type { NotificationTray } from './notificationTray';
+import type { PushGateway } from './pushGateway';
 import type { Sharing } from './sharing';
 import type { SignInService } from './signInService';
 import type { SocketService } from './socketService';
 import type { TokenStorage } from './tokenStorage';
 import type { Uploader } from './uploader';
+import type { HomeWidget } from './widget/homeWidget';
 
 /** The device capabilities that an entry point passes to the app. */
 export interface Services {
@@ -23,6 +26,9 @@ export interface Services {
   imageCompressor: ImageCompressor;
   uploader: Uploader;
   sharing: Sharing;
+  pushGateway: PushGateway;
+  notificationTray: NotificationTray;
+  homeWidget: HomeWidget;
 }
 
 interface ServicesProviderProps {

@@ -1,7 +1,3 @@
-import { execFile } from 'node:child_process';
-import path from 'node:path';
-import { promisify } from 'node:util';
-
 import { screen, within } from '@testing-library/react-native';
 
 import { cancelQuote, getOrder, getQuote, listQuotes } from '@/api/generated';
@@ -15,6 +11,7 @@ import {
   renderApp,
   type TestStore,
 } from '@tests/support';
+import { runExpiryJob } from '@tests/support/runExpiryJob';
 import { addLocation, addQuote, addSentQuote, getStoreDate } from '@tests/support/salesFactories';
 import { queryStoreDatabase } from '@tests/support/storeDatabase';
 
@@ -24,14 +21,7 @@ async function expireAllQuotes(store: TestStore) {
     store,
     "update quotes set expires_at = '2020-01-01' where store_id = $1",
   );
-  await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli.ts', 'expire-quotes', '--slug', store.slug],
-    {
-      cwd: path.resolve(__dirname, '../../server'),
-      env: { ...process.env, DATABASE_URL: process.env.TEST_DATABASE_URL },
-    },
-  );
+  await runExpiryJob(store);
 }
 
 async function startFirstQuote(store: TestStore) {

@@ -14,6 +14,9 @@ import type {
 import { serverSignInService } from '@/services/signInService';
 import { serverSocketService } from '@/services/socketService';
 import { createBlobUploader } from '@dev/stand-ins/blobUploader';
+import { createMemoryHomeWidget } from '@dev/stand-ins/memoryHomeWidget';
+import { createMemoryNotificationTray } from '@dev/stand-ins/memoryNotificationTray';
+import { createScriptedPushGateway } from '@dev/stand-ins/scriptedPushGateway';
 
 function createMemoryTokenStorage(): TokenStorage {
   const values = new Map<string, string>();
@@ -72,6 +75,9 @@ export function createTestServices() {
       sharePdf: jest.fn().mockResolvedValue(undefined),
       shareDownload: jest.fn().mockResolvedValue(undefined),
     }),
+    pushGateway: createScriptedPushGateway(),
+    notificationTray: createMemoryNotificationTray(),
+    homeWidget: createMemoryHomeWidget(),
   } satisfies Services;
 }
 

@@ -1,0 +1,2 @@
+export { useWidgetSync } from './hooks/useWidgetSync';
+export { clearWidget, refreshWidget } from './updateWidget';
