@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getSession, subscribeToSignOut } from '@/api';
 import { getCurrentUser, login, logout } from '@/api/generated';
-import { updateSession } from '@/api/sessionStore';
+import { endSession, updateSession } from '@/api/sessionStore';
 import {
   createTestStore,
   fillField,
@@ -214,4 +214,21 @@ describe('a 401', () => {
     expect(await countStoreRecords(store)).toMatchObject({ customers: 0 });
     expect((await loadStoredQueue(store)).entries).toHaveLength(1);
   });
+});
+
+test('a sign-out during a send creates the record once after the next sign-in', async () => {
+  const proxy = await startFaultProxy(await createTestStore());
+  const { store } = proxy;
+  await enqueueCustomer(await loadStoredQueue(store));
+  proxy.setFault('POST /api/customers', 'holdResponse');
+  await renderApp({ store });
+  await waitFor(() => expect(proxy.routes).toContain('POST /api/customers'));
+
+  await endSession('requested');
+  proxy.clearFaults();
+  await submitSignInForm(store);
+
+  await waitFor(async () => expect((await loadStoredQueue(store)).entries).toEqual([]));
+  expect(proxy.countRequests('POST /api/customers')).toBe(2);
+  expect(await countStoreRecords(store)).toMatchObject({ customers: 1 });
 });

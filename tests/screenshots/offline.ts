@@ -67,16 +67,16 @@ test('offline lists and unsent records', async ({ app, page, store }) => {
   await app.checkAccessibility();
 
   for (const [name, rowName] of [
-    ['unsent-order-rejected', /^Fenwick Build, Order/],
-    ['unsent-quote-changed-total', /^Northgate.*, Quote/],
-    ['unsent-order', /^Kestrel Roofing, Order/],
+    ['unsent-order-rejected', /^Fenwick Build.*Order/],
+    ['unsent-quote-changed-total', /^Northgate.*.*Quote/],
+    ['unsent-order', /^Kestrel Roofing.*Order/],
   ] as const) {
     await pressButton(rowName);
     await app.capture(name);
     await pressButton('Back');
   }
 
-  await pressButton(/^Kestrel Roofing, Customer/);
+  await pressButton(/^Kestrel Roofing.*Customer/);
   await app.capture('unsent-customer');
   await app.checkAccessibility();
   await pressButton('Discard');

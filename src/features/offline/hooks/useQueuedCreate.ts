@@ -29,7 +29,6 @@ import { useEditedEntry } from './useEditedEntry';
 
 // The entry is already stored, so on a weak connection the user need not wait for the timeout.
 const FOREGROUND_WAIT_MS = 8_000;
-const PENDING_MESSAGE_SUFFIX = ' on this phone. It will sync by itself.';
 
 export interface SavedDraft<Kind extends EntryKind> {
   id: string;
@@ -107,7 +106,7 @@ export function useQueuedCreate<Kind extends EntryKind>(
     }
 
     const record = getSentRecord(queryClient, kind, id);
-    showSuccess(`${KIND_LABELS[kind]} saved${record ? '' : PENDING_MESSAGE_SUFFIX}`);
+    showSuccess(`${KIND_LABELS[kind]} saved${record ? '' : ' on this phone'}`);
     return { id, record, leaveEditor: () => leaveEditor(record !== undefined) };
   }
 

@@ -27,6 +27,7 @@ export function UnsentCard({ entry }: { entry: QueueEntry }): ReactElement {
         title={title}
         subtitle={joinMetadata(KIND_LABELS[entry.kind], metadata)}
         trailing={amount !== undefined && <Money amount={amount} />}
+        hasChevron={false}
         onPress={() => router.push(getEntryHref(entry.id))}
       />
       <CardSection className="gap-3">

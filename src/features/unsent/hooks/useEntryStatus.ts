@@ -18,9 +18,7 @@ export function useEntryStatus(entry: QueueEntry): string {
     return `Waiting for the customer ${dependency.input.name}, who couldn't be sent.`;
   }
   if (entry.status === 'unattempted') {
-    return isOnline
-      ? 'Waiting to be sent.'
-      : "Saved on this phone. It will sync when you're online.";
+    return isOnline ? 'Waiting to be sent.' : "It will sync when you're back online.";
   }
   if (!isOnline) {
     return "It may have reached your store already, so it can't be changed until you're online.";
