@@ -1,9 +1,4 @@
-import {
-  isSupportedCountry,
-  parseDigits,
-  parsePhoneNumberFromString,
-  type PhoneNumber,
-} from 'libphonenumber-js';
+import { isSupportedCountry, parseDigits, parsePhoneNumberFromString } from 'libphonenumber-js';
 import { deriveSearchColumns, type SearchColumnValues } from '../search/search-text.ts';
 
 interface ContactFields {
@@ -38,7 +33,7 @@ export function normalizePhone(phone: string, country: string): string | undefin
 
 /** Returns the digits of the international, national and typed forms, as far as they are known. */
 function listPhoneForms(phone: string, country: string): string[] {
-  const parsedPhone: PhoneNumber | undefined = parsePhoneNumberFromString(
+  const parsedPhone = parsePhoneNumberFromString(
     phone,
     isSupportedCountry(country) ? country : undefined,
   );

@@ -35,7 +35,7 @@ const customerInputSchema = z
   })
   .refine(({ email, phone }) => Boolean(email) || Boolean(phone), {
     path: ['email'],
-    message: 'email or phone is required',
+    error: 'email or phone is required',
   });
 export type CustomerInput = z.infer<typeof customerInputSchema>;
 
