@@ -1,6 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
-import { countSchema, nameSchema } from '../../http/fields.ts';
+import { countSchema, moneySchema, nameSchema } from '../../http/fields.ts';
 
 function isTimezone(name: string): boolean {
   try {
@@ -50,3 +50,16 @@ export const storeSchema = z
     lowStockThreshold: countSchema,
   })
   .meta({ id: 'Store' });
+
+const ownerCountSchema = countSchema.nullable().describe('Null unless the user is an owner.');
+
+export const storeSummarySchema = z
+  .object({
+    amountDue: moneySchema,
+    lowStockCount: countSchema,
+    integrationErrorCount: ownerCountSchema,
+    pendingDeletionCount: ownerCountSchema,
+  })
+  .meta({ id: 'StoreSummary' });
+
+export type StoreSummary = z.infer<typeof storeSummarySchema>;

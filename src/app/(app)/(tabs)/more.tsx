@@ -1,7 +1,1 @@
-import type { ReactElement } from 'react';
-
-import { TabScreen } from '@/features/navigation';
-
-export default function MoreRoute(): ReactElement {
-  return <TabScreen title="More" />;
-}
+export { MoreScreen as default } from '@/features/more';
