@@ -84,7 +84,7 @@ test('offline, sending is disabled and the typed text stays', async () => {
 
   await app.setConnected(false);
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
-  expect(screen.getByText("You're offline. Reconnect to send messages.")).toBeVisible();
+  expect(screen.getByText("You're offline. Reconnect to send.")).toBeVisible();
 
   await app.setConnected(true);
   await pressControl('Send');

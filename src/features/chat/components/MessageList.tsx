@@ -71,7 +71,7 @@ export function MessageList({ conversationId, thread }: MessageListProps): React
       />
       {isScrolledBack && (
         <View
-          className="absolute bottom-3 self-center rounded-full border border-border bg-surface"
+          className="absolute bottom-3 right-4 rounded-full border border-border bg-surface"
           style={shadows.card}
         >
           <IconButton

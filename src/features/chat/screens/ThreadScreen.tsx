@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { refreshQueries } from '@/api';
 import { getConversationOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { HeaderButton, KeyboardAvoidingBody } from '@/components/layout';
 import { DetailScreen, QueryContent } from '@/features/navigation';
@@ -15,16 +16,18 @@ import { useThread } from '../hooks/useThread';
 
 export function ThreadScreen(): ReactElement {
   const { customerId, draft } = useLocalSearchParams<{ customerId: string; draft?: string }>();
-  const { data: conversation } = useQuery(getConversationOptions({ path: { id: customerId } }));
+  const conversation = useQuery(getConversationOptions({ path: { id: customerId } }));
   const thread = useThread(customerId);
   useDraftParameter(customerId, draft);
+  const latestOrder = conversation.data?.latestOrder;
+  const screenQuery = { ...thread, refetch: () => refreshQueries(thread, conversation) };
 
   return (
     <DetailScreen
-      title={conversation?.customerName ?? 'Chat'}
+      title={conversation.data?.customerName ?? 'Chat'}
       query={thread}
       headerActions={
-        conversation && (
+        conversation.data && (
           <HeaderButton
             icon="person-outline"
             accessibilityLabel="Open customer"
@@ -34,8 +37,8 @@ export function ThreadScreen(): ReactElement {
       }
     >
       <KeyboardAvoidingBody key={customerId}>
-        {conversation?.latestOrder && <LatestOrderCard order={conversation.latestOrder} />}
-        <QueryContent query={thread} recordName="customer" skeleton={<ThreadSkeleton />}>
+        {latestOrder && <LatestOrderCard order={latestOrder} />}
+        <QueryContent query={screenQuery} recordName="customer" skeleton={<ThreadSkeleton />}>
           {(data) => (
             <>
               <MessageList conversationId={customerId} thread={data} />

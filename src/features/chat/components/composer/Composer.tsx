@@ -17,7 +17,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactE
   const { outbox, drafts } = useChatRuntime();
   const [draft, updateDraft] = useDraft(conversationId);
   const { isPicking, pickAttachments } = useAttachmentPicker(conversationId);
-  const offlineReason = useOfflineReason('send messages');
+  const offlineReason = useOfflineReason('send');
 
   function sendDraft(): void {
     // Read from the store, so that a second tap before the next render finds nothing to send.
