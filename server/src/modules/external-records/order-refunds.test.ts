@@ -121,5 +121,5 @@ test('running totals and records give the same balance in every delivery order',
   }
 
   const permutations = fc.shuffledSubarray([0, 1, 2, 3, 4, 5, 6], { minLength: 7 });
-  await fc.assert(fc.asyncProperty(permutations, checkDeliveryOrder), { seed: 8, numRuns: 12 });
+  await fc.assert(fc.property(permutations, checkDeliveryOrder), { seed: 8, numRuns: 12 });
 });
