@@ -18,14 +18,14 @@ import type { WidgetContent } from './homeWidget';
 
 /**
  * Babel turns this function into a string that runs in the widget extension, so it can use only its
- * parameters and @expo/ui's names. `content` is empty while WidgetKit draws a placeholder.
+ * parameters and @expo/ui's names. `content` is undefined in WidgetKit's placeholder.
  */
 export function IosWidget(
-  content: Partial<WidgetContent>,
+  content: WidgetContent | undefined,
   environment: WidgetEnvironment,
 ): ReactElement {
   'widget';
-  if (!content.colors || !content.url) {
+  if (!content) {
     return <Text modifiers={[containerBackground('clear', 'widget')]}>Tillside</Text>;
   }
 

@@ -1,9 +1,9 @@
 import { createWidget } from 'expo-widgets';
 
-import { WIDGET_NAME, type HomeWidget } from './homeWidget';
+import { WIDGET_NAME, type HomeWidget, type WidgetContent } from './homeWidget';
 import { IosWidget } from './IosWidget';
 
-const widget = createWidget(WIDGET_NAME, IosWidget);
+const widget = createWidget<WidgetContent>(WIDGET_NAME, IosWidget);
 
 export const nativeHomeWidget: HomeWidget = {
   setTimeline({ content, next }) {

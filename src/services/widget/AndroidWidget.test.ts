@@ -1,6 +1,7 @@
 import { AppRegistry, NativeModules } from 'react-native';
 
-import type { WidgetContent } from './homeWidget';
+import { buildWidgetContent } from '@tests/support/buildWidgetContent';
+
 import { nativeHomeWidget, registerWidgetTask } from './nativeHomeWidget.android';
 
 // The library picks its native module on import, and only on Android.
@@ -14,22 +15,6 @@ jest.mock('react-native-android-widget', () => {
   return jest.requireActual('react-native-android-widget');
 });
 
-function buildContent(headline: string): WidgetContent {
-  const textColors = { text: '#FFFFFF', textMuted: '#EEEEEE' };
-  return {
-    title: 'Total sales',
-    subtitle: 'Mon, Oct 19',
-    headline,
-    detail: '1 unpaid order',
-    footer: '',
-    url: 'tillside:///',
-    colors: {
-      light: { ...textColors, background: '#0000FF' },
-      dark: { ...textColors, background: '#000000' },
-    },
-  };
-}
-
 /** Runs the headless task as Android does, and returns the trees that reach the native module. */
 async function runSystemUpdate(syncData = jest.fn()) {
   const registerTask = jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation();
@@ -40,7 +25,7 @@ async function runSystemUpdate(syncData = jest.fn()) {
 
 test("Android's periodic update draws both color schemes, and syncs", async () => {
   const syncData = jest.fn();
-  await nativeHomeWidget.setTimeline({ content: buildContent('$11.00') });
+  await nativeHomeWidget.setTimeline({ content: buildWidgetContent('$11.00') });
 
   const trees = await runSystemUpdate(syncData);
 
@@ -53,8 +38,8 @@ test("Android's periodic update draws both color schemes, and syncs", async () =
 });
 
 test("Android's periodic update advances the stored timeline", async () => {
-  const next = { startsAt: Date.now(), content: buildContent('Second entry') };
-  await nativeHomeWidget.setTimeline({ content: buildContent('First entry'), next });
+  const next = { startsAt: Date.now(), content: buildWidgetContent('Second entry') };
+  await nativeHomeWidget.setTimeline({ content: buildWidgetContent('First entry'), next });
 
   expect(JSON.stringify(await runSystemUpdate())).toContain('"text":"Second entry"');
 });
