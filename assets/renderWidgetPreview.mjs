@@ -1,4 +1,5 @@
 // Renders the picture in Android's widget picker: `node assets/renderWidgetPreview.mjs`.
+import { Buffer } from 'node:buffer';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 

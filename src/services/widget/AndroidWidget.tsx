@@ -4,11 +4,17 @@ import {
   TextWidget,
   type HexColor,
   type TextWidgetStyle,
+  type WidgetRepresentation,
 } from 'react-native-android-widget';
 
 import { radii, spacing } from '@/theme/dimensions';
 
-import type { WidgetColors, WidgetContent } from './homeWidget';
+import {
+  getContentAt,
+  type WidgetColors,
+  type WidgetContent,
+  type WidgetTimeline,
+} from './homeWidget';
 
 interface LineProps extends Pick<TextWidgetStyle, 'fontSize' | 'fontWeight'> {
   text: string;
@@ -36,7 +42,7 @@ function Line({ text, color, ...font }: LineProps): ReactElement {
 }
 
 /** The library calls these components as plain functions, so they can use no hook or fragment. */
-export function AndroidWidget({ content, colors }: AndroidWidgetProps): ReactElement {
+function AndroidWidget({ content, colors }: AndroidWidgetProps): ReactElement {
   const { title, subtitle, headline, detail, footer, url } = content;
   return (
     <FlexWidget
@@ -60,4 +66,13 @@ export function AndroidWidget({ content, colors }: AndroidWidgetProps): ReactEle
       <Line text={footer} color={colors.textMuted} fontSize={12} />
     </FlexWidget>
   );
+}
+
+/** Renders the timeline's current content in both color schemes. */
+export function renderTimeline(timeline: WidgetTimeline): WidgetRepresentation {
+  const content = getContentAt(timeline, Date.now());
+  return {
+    light: <AndroidWidget content={content} colors={content.colors.light} />,
+    dark: <AndroidWidget content={content} colors={content.colors.dark} />,
+  };
 }

@@ -1,28 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {
-  registerWidgetTaskHandler,
-  requestWidgetUpdate,
-  type WidgetRepresentation,
-} from 'react-native-android-widget';
+import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
 import { createMutex } from '@/api/createMutex';
 
-import { AndroidWidget } from './AndroidWidget';
-import { getContentAt, WIDGET_NAME, type HomeWidget, type WidgetTimeline } from './homeWidget';
+import { renderTimeline } from './AndroidWidget';
+import { WIDGET_NAME, type HomeWidget, type WidgetTimeline } from './homeWidget';
 
 // Android has no timeline, so it is stored here and redrawn on each of the system's updates.
 const TIMELINE_KEY = 'widget.timeline';
 
 // Orders the draws, so that a slow one cannot restore the figures after a sign-out.
 const runExclusive = createMutex();
-
-function renderTimeline(timeline: WidgetTimeline): WidgetRepresentation {
-  const content = getContentAt(timeline, Date.now());
-  return {
-    light: <AndroidWidget content={content} colors={content.colors.light} />,
-    dark: <AndroidWidget content={content} colors={content.colors.dark} />,
-  };
-}
 
 export const nativeHomeWidget: HomeWidget = {
   setTimeline: (timeline) =>

@@ -1,3 +1,4 @@
+// The iOS widget. Android's bundle gets nativeHomeWidget.android.ts instead.
 import { createWidget } from 'expo-widgets';
 
 import { WIDGET_NAME, type HomeWidget, type WidgetContent } from './homeWidget';
@@ -14,6 +15,7 @@ export const nativeHomeWidget: HomeWidget = {
   },
 };
 
-export function registerWidgetTask(): void {
+/** Lets the system redraw the widget, and call `syncData`, while the app is closed. */
+export const registerWidgetTask: (syncData: () => Promise<unknown>) => void = () => {
   // WidgetKit advances the timeline without the app.
-}
+};
