@@ -20,11 +20,17 @@ function isServerReachable(baseUrl: string, signal: AbortSignal): Promise<boolea
 
 function subscribeToConnectionErrors(listener: () => void): () => void {
   const interceptors = client.instance.interceptors.response;
+  // An ejected interceptor still runs for the requests that were already in flight.
+  let isSubscribed = true;
   const interceptorId = interceptors.use(null, (error: unknown) => {
-    if (isAxiosError(error) && !isCancel(error) && isConnectionError(toApiError(error))) listener();
+    const isRequestFailure = isAxiosError(error) && !isCancel(error);
+    if (isSubscribed && isRequestFailure && isConnectionError(toApiError(error))) listener();
     throw error;
   });
-  return () => interceptors.eject(interceptorId);
+  return () => {
+    isSubscribed = false;
+    interceptors.eject(interceptorId);
+  };
 }
 
 /**

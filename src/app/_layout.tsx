@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
+import { useSignOutCleanup } from '@/background/signOutCleanup';
 import { UiProvider } from '@/components/layout';
 import { useSessionStatus } from '@/features/auth';
 import { useHideSplash } from '@/features/navigation';
@@ -16,6 +17,7 @@ export default function RootLayout(): ReactElement | null {
   const sessionStatus = useSessionStatus();
   // When signed in, the splash stays until the signed-in layout has restored the cache.
   useHideSplash(areFontsLoaded && sessionStatus === 'signedOut');
+  useSignOutCleanup(sessionStatus === 'signedOut');
 
   if (!areFontsLoaded || sessionStatus === 'restoring') return null;
   return (

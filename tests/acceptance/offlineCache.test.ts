@@ -88,8 +88,9 @@ describe('a signed-in launch', () => {
     await screen.findByRole('button', { name: /^Total sales.*\$11\.00/ });
     await waitFor(() => expect(proxy.routes).toContain('GET /api/offline-catalog'));
 
-    const firstBackgroundIndex = proxy.routes.findIndex((route) =>
-      /\/(me|offline-catalog)$/.test(route),
+    const apiRoutes = proxy.routes.filter((route) => route.includes('/api/'));
+    const firstBackgroundIndex = apiRoutes.findIndex((route) =>
+      /\/(me|offline-catalog|widget)$/.test(route),
     );
     expect(firstBackgroundIndex).toBeLessThanOrEqual(3);
   });

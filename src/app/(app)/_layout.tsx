@@ -5,8 +5,10 @@ import { useIsLaunchComplete } from '@/api';
 import { SessionProvider, useProfileSync } from '@/features/auth';
 import { ChatProvider } from '@/features/chat';
 import { CrashScreen, useHideSplash } from '@/features/navigation';
+import { AlertRouter, usePushSync } from '@/features/notifications';
 import { useOfflineSync } from '@/features/offline';
 import { RealtimeProvider, useRealtimeSync } from '@/features/realtime';
+import { useWidgetSync } from '@/features/widget';
 
 // The anchor puts the tabs beneath a screen that a link or notification opens from a cold start.
 export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };
@@ -26,6 +28,8 @@ function BackgroundWork(): null {
   useProfileSync();
   useOfflineSync();
   useRealtimeSync();
+  usePushSync();
+  useWidgetSync();
   return null;
 }
 
@@ -36,6 +40,7 @@ function SignedInStack(): ReactElement {
   return (
     <>
       <Stack screenOptions={getScreenOptions} />
+      <AlertRouter />
       {isLaunchComplete && <BackgroundWork />}
     </>
   );
