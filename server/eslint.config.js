@@ -43,6 +43,19 @@ export default defineConfig(
     },
   },
   {
+    // The portal's browser scripts. tsc checks their JSDoc types, and knows the browser's globals.
+    files: ['web/**/*.js'],
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'no-undef': 'off',
+      'no-restricted-properties': [
+        'error',
+        ...['innerHTML', 'outerHTML', 'insertAdjacentHTML'].map((property) => ({ property })),
+      ],
+    },
+  },
+  {
     // Tests carry no type annotations, and response bodies are untyped.
     files: ['**/*.test.ts', 'tests/**/*.ts'],
     rules: {

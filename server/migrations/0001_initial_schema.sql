@@ -358,6 +358,14 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_void" CHECK ("payments"."voided_at" is null or greatest("payments"."unapplied", "payments"."applied_total", "payments"."refunded_total") = 0)
 );
 --> statement-breakpoint
+CREATE TABLE "portal_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"store_id" uuid NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_opened_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "products" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -619,6 +627,8 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_store_id_quote_id_quotes_store_id_id
 ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_store_id_author_id_users_store_id_id_fk" FOREIGN KEY ("store_id","author_id") REFERENCES "public"."users"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portal_links" ADD CONSTRAINT "portal_links_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "portal_links" ADD CONSTRAINT "portal_links_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quote_events" ADD CONSTRAINT "quote_events_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "quote_events" ADD CONSTRAINT "quote_events_store_id_quote_id_quotes_store_id_id_fk" FOREIGN KEY ("store_id","quote_id") REFERENCES "public"."quotes"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -683,6 +693,7 @@ CREATE INDEX "payments_by_receipt" ON "payments" USING btree ("store_id","receiv
 CREATE INDEX "payments_by_customer" ON "payments" USING btree ("store_id","customer_id","received_at","id");--> statement-breakpoint
 CREATE INDEX "payments_unapplied_by_receipt" ON "payments" USING btree ("store_id","received_at","id") WHERE "payments"."unapplied" > 0;--> statement-breakpoint
 CREATE INDEX "payments_unapplied_by_customer" ON "payments" USING btree ("store_id","customer_id") WHERE "payments"."unapplied" > 0;--> statement-breakpoint
+CREATE INDEX "portal_links_by_customer" ON "portal_links" USING btree ("store_id","customer_id");--> statement-breakpoint
 CREATE INDEX "products_low_stock" ON "products" USING btree ("store_id","sort_name","id") WHERE "products"."is_low_stock" and "products"."active";--> statement-breakpoint
 CREATE INDEX "products_inactive" ON "products" USING btree ("store_id","sort_name","id") WHERE not "products"."active";--> statement-breakpoint
 CREATE INDEX "products_by_name" ON "products" USING btree ("store_id","sort_name","id");--> statement-breakpoint

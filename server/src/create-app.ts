@@ -2,7 +2,10 @@ import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
 import { handleError, rejectUnknownRoute } from './http/error-handler.ts';
+import { mountRoutes } from './http/mount-routes.ts';
 import { createRequestLogger } from './http/request-logger.ts';
+import { createPortalRouter } from './modules/portal/create-portal-router.ts';
+import { PORTAL_PATH } from './modules/portal/portal-paths.ts';
 import { routes } from './routes.ts';
 
 /** `middleware` runs before the routes. */
@@ -13,11 +16,8 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
 
-  for (const route of routes) {
-    app[route.method](route.path, (request, response) =>
-      route.serve({ request, response, dependencies }),
-    );
-  }
+  app.use(PORTAL_PATH, createPortalRouter(dependencies));
+  mountRoutes(app, routes, dependencies);
 
   app.use(rejectUnknownRoute);
   app.use(handleError);

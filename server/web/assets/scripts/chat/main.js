@@ -1,0 +1,5 @@
+import { initializeComposer } from './composer.js';
+import { listenToSocket } from './connection.js';
+
+listenToSocket();
+initializeComposer();
