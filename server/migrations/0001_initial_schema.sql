@@ -562,10 +562,12 @@ CREATE TABLE "users" (
 	"role" "user_role" NOT NULL,
 	"password_hash" text NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
+	"is_anonymized" boolean DEFAULT false NOT NULL,
 	"push_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_store_id_id_pk" PRIMARY KEY("store_id","id"),
-	CONSTRAINT "users_email" UNIQUE("store_id","email")
+	CONSTRAINT "users_email" UNIQUE("store_id","email"),
+	CONSTRAINT "users_anonymized_inactive" CHECK (not ("users"."is_anonymized" and "users"."active"))
 );
 --> statement-breakpoint
 ALTER TABLE "access_tokens" ADD CONSTRAINT "access_tokens_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

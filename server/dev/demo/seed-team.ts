@@ -1,3 +1,28 @@
-import type { DemoStore } from './demo-store.ts';
+import { randomUUID } from 'node:crypto';
+import { getOnlyRow } from '../../src/db/rows.ts';
+import { createDeletionRequest } from '../../src/modules/deletion-requests/save-deletion-request.ts';
+import { type User, users } from '../../src/modules/users/tables.ts';
+import { createPastContext, type DemoStore } from './demo-store.ts';
 
-export async function seedTeam(demo: DemoStore): Promise<void> {}
+/** Adds a user whose access was removed, and one with a pending deletion request. */
+export async function seedTeam(demo: DemoStore): Promise<void> {
+  await insertStaffUser(demo, {
+    name: 'Tomas Lind',
+    email: 'tomas@harborsupply.example',
+    active: false,
+  });
+  const user = await insertStaffUser(demo, {
+    name: 'Priya Nair',
+    email: 'priya@harborsupply.example',
+  });
+  await createDeletionRequest({ ...createPastContext(demo, 'staff', 6), user }, randomUUID());
+}
+
+function insertStaffUser(demo: DemoStore, columns: Partial<User>): Promise<User> {
+  const { database, user, now } = createPastContext(demo, 'staff', 240);
+  return database
+    .insert(users)
+    .values({ ...user, id: randomUUID(), createdAt: now, ...columns })
+    .returning()
+    .then(getOnlyRow);
+}

@@ -16,6 +16,11 @@ export function hashPassword(password: string): Promise<string> {
   return argon2.hash(password.normalize(), HASH_OPTIONS);
 }
 
+/** A deterministic hash, with which a request hash covers a password and stays as slow to attack. */
+export function digestPassword(password: string, salt: string): Promise<string> {
+  return argon2.hash(password.normalize(), { ...HASH_OPTIONS, salt: Buffer.from(salt) });
+}
+
 /** Takes as long without a `passwordHash`, so that timing does not reveal which accounts exist. */
 export async function verifyPassword(
   password: string,

@@ -3,6 +3,7 @@ import type { StoreContext } from '../../context.ts';
 import { equalsAny, matchRecord, sumOrZero } from '../../db/expressions.ts';
 import { notifyUsers } from '../notifications/notify-users.ts';
 import { products } from '../products/tables.ts';
+import { stores } from '../stores/tables.ts';
 import { inventoryLevels } from './tables.ts';
 
 export interface LowStockProduct {
@@ -35,7 +36,12 @@ export async function refreshLowStock(
     )
     .groupBy(inventoryLevels.productId)
     .as('stock');
-  const isLowStock = sql<boolean>`(${stock.available} <= ${store.lowStockThreshold})`;
+  // `store` was read before the stock was locked, so its threshold can be stale.
+  const threshold = database
+    .select({ value: stores.lowStockThreshold })
+    .from(stores)
+    .where(eq(stores.id, store.id));
+  const isLowStock = sql<boolean>`(${stock.available} <= ${threshold})`;
 
   const changedProducts = await database
     .update(products)

@@ -10,12 +10,16 @@ export function getIncomingDirectory(mediaDirectory: string): string {
   return path.join(mediaDirectory, 'incoming');
 }
 
+export function getStoreMediaDirectory(mediaDirectory: string, storeId: string): string {
+  return path.join(mediaDirectory, storeId);
+}
+
 /** No part of a path comes from the uploader. */
 export function getMediaPaths(
   mediaDirectory: string,
   { storeId, id }: Pick<Media, 'storeId' | 'id'>,
 ): MediaPaths {
-  const fullPath = path.join(mediaDirectory, storeId, id);
+  const fullPath = path.join(getStoreMediaDirectory(mediaDirectory, storeId), id);
   return { full: fullPath, thumbnail: `${fullPath}.thumbnail` };
 }
 

@@ -1,7 +1,8 @@
-import { anyRoleAccess } from '../../http/access.ts';
+import { anyRoleAccess, ownerAccess } from '../../http/access.ts';
 import { defineRoute, type Route } from '../../http/route.ts';
 import { getStoreSummary } from './get-store-summary.ts';
-import { storeSummarySchema } from './schemas.ts';
+import { storeSchema, storeSettingsSchema, storeSummarySchema } from './schemas.ts';
+import { updateStoreSettings } from './update-store-settings.ts';
 
 export const storeRoutes: Route[] = [
   defineRoute({
@@ -12,5 +13,15 @@ export const storeRoutes: Route[] = [
     access: anyRoleAccess,
     response: storeSummarySchema,
     handle: ({ context }) => getStoreSummary(context),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/api/store',
+    operationId: 'updateStoreSettings',
+    summary: 'Change the given settings of the store',
+    access: ownerAccess,
+    body: storeSettingsSchema,
+    response: storeSchema,
+    handle: ({ context, body }) => updateStoreSettings(context, body),
   }),
 ];

@@ -1,6 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
-import { countSchema, moneySchema, nameSchema } from '../../http/fields.ts';
+import { addressSchema, countSchema, moneySchema, nameSchema } from '../../http/fields.ts';
 
 function isTimezone(name: string): boolean {
   try {
@@ -34,6 +34,19 @@ export const newStoreSchema = z.object({
 });
 
 export type NewStore = z.infer<typeof newStoreSchema>;
+
+export const storeSettingsSchema = z
+  .object({
+    name: nameSchema,
+    addressText: addressSchema,
+    taxRatePpm: z.int().min(0).max(1_000_000).describe('Parts per million: 8.875% is 88750.'),
+    paymentTermsDays: z.int().min(0).max(365),
+    lowStockThreshold: z.int().min(0).max(999_999),
+  })
+  .partial()
+  .meta({ id: 'StoreSettings' });
+
+export type StoreSettings = z.infer<typeof storeSettingsSchema>;
 
 export const storeSchema = z
   .object({

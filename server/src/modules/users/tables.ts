@@ -1,4 +1,14 @@
-import { boolean, pgEnum, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../../db/columns.ts';
 import { createStoreIdColumn } from '../stores/store-columns.ts';
 import { ROLES } from './roles.ts';
@@ -17,12 +27,15 @@ export const users = pgTable(
     passwordHash: text().notNull(),
     /** False once an owner has removed the user's access. */
     active: boolean().notNull().default(true),
+    /** True after a completed deletion request. The row remains as the author of records. */
+    isAnonymized: boolean().notNull().default(false),
     pushEnabled: boolean().notNull().default(true),
     createdAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.storeId, table.id] }),
     unique('users_email').on(table.storeId, table.email),
+    check('users_anonymized_inactive', sql`not (${table.isAnonymized} and ${table.active})`),
   ],
 );
 

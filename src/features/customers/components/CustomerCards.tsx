@@ -2,11 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { CatalogCustomer, Customer } from '@/api/generated';
-import { Badge, Card, Row } from '@/components/ui';
+import { Badge, Card, DetailField, ProfileHeader, Row } from '@/components/ui';
 import { useFormatters } from '@/utils';
 
-import { DetailField } from './DetailField';
-import { ProfileHeader } from './ProfileHeader';
 import { QuickActions } from './QuickActions';
 
 interface CustomerCardProps {

@@ -6,15 +6,13 @@ import { refreshQueries } from '@/api';
 import type { Company } from '@/api/generated';
 import { getCompanyOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { HeaderButton, ScrollBody } from '@/components/layout';
-import { Button, Card, CardSection } from '@/components/ui';
+import { Button, Card, CardSection, DetailField, ProfileHeader } from '@/components/ui';
 import { useSession } from '@/features/auth';
 import { DetailScreen, QueryContent } from '@/features/navigation';
 import { CustomerRow } from '@/features/pickers';
 import { formatCount } from '@/utils';
 
 import { CompanyActionBar } from '../components/CompanyActionBar';
-import { DetailField } from '../components/DetailField';
-import { ProfileHeader } from '../components/ProfileHeader';
 import { RecentDocuments } from '../components/RecentDocuments';
 import { RecordSection } from '../components/RecordSection';
 import { SalesSummary } from '../components/SalesSummary';

@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CardSection, IconTile, MetadataText, Text, type IconName } from '@/components/ui';
 import { useIsLargeText } from '@/hooks';
+
+import { CardSection } from '../Card';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { MetadataText } from '../MetadataText';
+import { Text } from '../Text';
 
 interface DetailFieldProps {
   icon: IconName;

@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Avatar, MetadataText, Text } from '@/components/ui';
 import { useIsLargeText } from '@/hooks';
 import type { Tone } from '@/theme';
+
+import { Avatar } from './Avatar';
+import { MetadataText } from './MetadataText';
+import { Text } from './Text';
 
 interface ProfileHeaderProps {
   name: string;
