@@ -1,4 +1,5 @@
 CREATE TYPE "public"."external_record_type" AS ENUM('product', 'stock_level', 'customer', 'order', 'payment', 'failed_payment', 'refund', 'lookup_key');--> statement-breakpoint
+CREATE TYPE "public"."import_status" AS ENUM('running', 'previewed', 'imported', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."integration_kind" AS ENUM('storefront_api', 'site_analytics', 'customer_portal');--> statement-breakpoint
 CREATE TYPE "public"."integration_status" AS ENUM('ok', 'error');--> statement-breakpoint
 CREATE TYPE "public"."ledger_entry_type" AS ENUM('allocation', 'allocation_reversal', 'payment_refund', 'payment_void', 'order_refund', 'write_off', 'write_off_reversal');--> statement-breakpoint
@@ -140,6 +141,20 @@ CREATE TABLE "request_hashes" (
 	"id" uuid NOT NULL,
 	"payload_hash" text NOT NULL,
 	CONSTRAINT "request_hashes_store_id_record_type_id_pk" PRIMARY KEY("store_id","record_type","id")
+);
+--> statement-breakpoint
+CREATE TABLE "import_runs" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "import_runs_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"request_hash" text NOT NULL,
+	"entity_type" text NOT NULL,
+	"file_name" text NOT NULL,
+	"dry_run" boolean NOT NULL,
+	"status" "import_status" NOT NULL,
+	"report" json NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "import_runs_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "integrations" (
@@ -590,6 +605,7 @@ ALTER TABLE "external_order_states" ADD CONSTRAINT "external_order_states_store_
 ALTER TABLE "external_order_states" ADD CONSTRAINT "external_order_states_store_id_order_id_orders_store_id_id_fk" FOREIGN KEY ("store_id","order_id") REFERENCES "public"."orders"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "external_versions" ADD CONSTRAINT "external_versions_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "request_hashes" ADD CONSTRAINT "request_hashes_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "import_runs" ADD CONSTRAINT "import_runs_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "integrations" ADD CONSTRAINT "integrations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inventory_levels" ADD CONSTRAINT "inventory_levels_store_id_product_id_products_store_id_id_fk" FOREIGN KEY ("store_id","product_id") REFERENCES "public"."products"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -20,6 +20,7 @@ export { usePagedList, type PagedList, type QueryState } from './hooks/usePagedL
 export { invalidateServerData } from './queryClient';
 export { QueryProvider } from './QueryProvider';
 export { refreshQueries } from './refreshQueries';
+export { sendUpload, type UploadOptions } from './sendUpload';
 export type { Session } from './sessionStorage';
 export { getSession, subscribeToSignOut } from './sessionStore';
 export { getCacheKey, logStorageError, parseStoredJson } from './storage';

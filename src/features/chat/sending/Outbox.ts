@@ -1,13 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
-import { toApiError } from '@/api';
+import { toApiError, type UploadOptions } from '@/api';
 import type { Attachment, NewMessage } from '@/api/generated';
 
 import { describeSendFailure } from './describeSendFailure';
 import type { Draft } from './drafts';
 import type { OutgoingMessage } from './outgoingMessage';
-import type { UploadOptions } from './uploadFile';
 
 interface Transport {
   uploadFile: (options: UploadOptions) => Promise<Attachment>;

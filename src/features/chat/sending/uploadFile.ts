@@ -1,67 +1,13 @@
-import { z } from 'zod';
-
-import {
-  createApiError,
-  getAccessToken,
-  handleUnauthorized,
-  parseErrorResponse,
-  parseStoredJson,
-  RequestError,
-} from '@/api';
+import { sendUpload, type UploadOptions } from '@/api';
 import type { Attachment } from '@/api/generated';
 import { zAttachment } from '@/api/generated/zod.gen';
-import type { Uploader, UploadRequest, UploadResponse } from '@/services';
-
-/** A large file may take minutes, so the timeout counts from the latest progress. */
-const IDLE_TIMEOUT_MS = 30_000;
-
-export type UploadOptions = Required<Pick<UploadRequest, 'file' | 'onProgress' | 'signal'>>;
+import type { Uploader } from '@/services';
 
 export async function uploadFile(
   uploader: Uploader,
   baseUrl: string,
   options: UploadOptions,
 ): Promise<Attachment> {
-  const accessToken = await getAccessToken();
-  const { status, body } = await uploadWithIdleTimeout(uploader, {
-    ...options,
-    url: `${baseUrl}/media`,
-    fields: { name: options.file.name },
-    headers: { Authorization: `Bearer ${accessToken}` },
-  });
-
-  const json = parseStoredJson(z.unknown(), body);
-  if (status === 401) await handleUnauthorized(accessToken);
-  if (status >= 400) throw new RequestError(parseErrorResponse(status, json));
-  return zAttachment.parse(json);
-}
-
-async function uploadWithIdleTimeout(
-  uploader: Uploader,
-  { signal, onProgress, ...request }: UploadRequest & UploadOptions,
-): Promise<UploadResponse> {
-  if (signal.aborted) throw new RequestError(createApiError('network'));
-  const controller = new AbortController();
-  const abortUpload = (): void => controller.abort();
-  signal.addEventListener('abort', abortUpload);
-  let timer = setTimeout(abortUpload, IDLE_TIMEOUT_MS);
-  let isSettled = false;
-
-  try {
-    return await uploader.upload({
-      ...request,
-      signal: controller.signal,
-      onProgress: (fraction) => {
-        if (isSettled) return;
-        clearTimeout(timer);
-        timer = setTimeout(abortUpload, IDLE_TIMEOUT_MS);
-        onProgress(fraction);
-      },
-    });
-  } catch {
-    throw new RequestError(createApiError('network'));
-  } finally {
-    isSettled = true;
-    clearTimeout(timer);
-  }
+  const request = { ...options, url: `${baseUrl}/media`, fields: { name: options.file.name } };
+  return zAttachment.parse(await sendUpload(uploader, request));
 }
