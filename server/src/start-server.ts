@@ -17,7 +17,11 @@ export async function startServer(
   middleware: RequestHandler[] = [],
 ): Promise<RunningServer> {
   const { port, host } = dependencies.configuration;
-  const httpServer = createServer(createApp(dependencies, middleware));
+  const httpServer = createServer(
+    // Socket.IO would drop every other request with an Upgrade header, such as an offer of HTTP/2.
+    { shouldUpgradeCallback: ({ url = '' }) => url.startsWith('/socket.io/') },
+    createApp(dependencies, middleware),
+  );
   const stop = await startRealtime(httpServer, dependencies);
   try {
     await once(httpServer.listen(port, host), 'listening');

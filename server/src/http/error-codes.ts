@@ -34,7 +34,6 @@ export const STATUS_BY_ERROR_CODE = {
   invoice_void: 409,
   email_taken: 409,
   last_owner: 409,
-  setting_locked: 409,
   integration_exists: 409,
   portal_disabled: 409,
   import_in_progress: 409,

@@ -1,5 +1,29 @@
+import { once } from 'node:events';
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import express, { type Response } from 'express';
+import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { createTestStore } from '../../tests/support/test-store.ts';
+import { createLogger } from '../logger.ts';
+import { handleError } from './error-handler.ts';
+import { createRequestLogger } from './request-logger.ts';
+
+/** Serves one request with `sendDownload`, which must fail, and returns the logged errors. */
+async function listLoggedErrors(sendDownload: (response: Response) => Promise<unknown>) {
+  const logLines: string[] = [];
+  const logger = createLogger('error', { write: (line) => logLines.push(line) });
+  const { promise: handled, resolve } = Promise.withResolvers();
+  const app = express().use(createRequestLogger(logger), (request, response, next) => {
+    resolve(
+      sendDownload(response).catch((error: unknown) => handleError(error, request, response, next)),
+    );
+  });
+
+  await expect(supertest(app).get('/')).rejects.toThrow();
+  await handled;
+  return logLines;
+}
 
 describe('the error handler', () => {
   it('answers 400 for malformed JSON', async () => {
@@ -31,5 +55,35 @@ describe('the error handler', () => {
       status: 404,
       body: { code: 'not_found' },
     });
+  });
+});
+
+describe('an incomplete download', () => {
+  it('is not logged when the connection closes during it', async () => {
+    const errors = await listLoggedErrors((response) => {
+      const download = pipeline(new PassThrough(), response);
+      response.socket?.destroy();
+      return download;
+    });
+
+    expect(errors).toEqual([]);
+  });
+
+  it('is not logged when the connection closes before it starts', async () => {
+    const errors = await listLoggedErrors(async (response) => {
+      response.socket?.destroy();
+      await once(response, 'close');
+      await pipeline(new PassThrough(), response);
+    });
+
+    expect(errors).toEqual([]);
+  });
+
+  it('is logged when its source fails', async () => {
+    const errors = await listLoggedErrors((response) =>
+      pipeline(new PassThrough().destroy(new Error('Read failed')), response),
+    );
+
+    expect(errors.join()).toContain('Read failed');
   });
 });

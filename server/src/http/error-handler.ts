@@ -1,6 +1,9 @@
 import type { NextFunction, Request, Response } from 'express';
 import { ApiError } from './api-error.ts';
 
+/** What `pipeline` throws when the client disconnects during a download, or before it. */
+const DISCONNECTION_CODES: unknown[] = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+
 export function rejectUnknownRoute(request: Request): never {
   throw new ApiError('not_found', `No route for method=${request.method} path=${request.path}`);
 }
@@ -25,6 +28,8 @@ export function handleError(
   // eslint-disable-next-line @typescript-eslint/no-unused-vars -- Express requires four parameters.
   _next: NextFunction,
 ): void {
+  if (error instanceof Error && 'code' in error && DISCONNECTION_CODES.includes(error.code)) return;
+
   const apiError = toApiError(error);
   if (apiError.code === 'internal_error') response.log.error({ err: error }, 'Request failed');
 

@@ -43,8 +43,8 @@ export const instantInputSchema = z.iso
 
 // Response fields
 
-/** Integer minor units. Sums may exceed the limit of a single amount. */
-export const moneySchema = z.int().meta({ id: 'MinorUnits' });
+/** Not `z.int()`: a sum above 2^53 would then fail every response that contains it. */
+export const moneySchema = z.number().meta({ id: 'MinorUnits', description: 'Always an integer.' });
 export const countSchema = z.int().meta({ id: 'Count' });
 export const calendarDateSchema = z.string().meta({ format: 'date' });
 

@@ -62,7 +62,10 @@ export interface Route extends RouteContract<unknown, unknown, unknown, unknown,
   serve: (exchange: Exchange) => Promise<void>;
 }
 
-const parseJsonBody = promisify<Request, Response>(express.json({ limit: '1mb' }));
+// A body with another Content-Type is parsed too. Ignoring it would drop its optional fields silently.
+const parseJsonBody = promisify<Request, Response>(
+  express.json({ limit: '1mb', type: () => true }),
+);
 
 const jsonFormat: BodyFormat = {
   contentType: 'application/json',

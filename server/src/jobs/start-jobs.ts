@@ -1,11 +1,19 @@
-import { PgBoss } from 'pg-boss';
+import { type Clock, PgBoss } from 'pg-boss';
 import type { Dependencies } from '../dependencies.ts';
 import { scheduledJobs } from './scheduled-jobs.ts';
 
 /** Schedules jobs. However many processes call this, one of them runs each occurrence. */
-export async function startJobs(dependencies: Dependencies, jobs = scheduledJobs): Promise<PgBoss> {
+export async function startJobs(
+  dependencies: Dependencies,
+  jobs = scheduledJobs,
+  schedulerClock?: Clock,
+): Promise<PgBoss> {
   const { configuration, database, clock, logger } = dependencies;
-  const scheduler = new PgBoss({ connectionString: configuration.databaseUrl, max: 2 });
+  const scheduler = new PgBoss({
+    connectionString: configuration.databaseUrl,
+    max: 2,
+    clock: schedulerClock,
+  });
   scheduler.on('error', (error) => logger.error({ err: error }, 'Job scheduler failed'));
   await scheduler.start();
 

@@ -11,8 +11,11 @@ const pointSchema = z
     from: calendarDateSchema,
     to: calendarDateSchema,
     hour: z.int32().nullable().describe('0 to 23, when the interval is `hour`.'),
-    value: z.int().nullable().describe('Null in the future, and for a leap day this year lacks.'),
-    previousValue: z.int().nullable().describe('A year earlier. Null without a counterpart.'),
+    value: z
+      .number()
+      .nullable()
+      .describe('Null in the future, and for a leap day this year lacks.'),
+    previousValue: z.number().nullable().describe('A year earlier. Null without a counterpart.'),
   })
   .meta({ id: 'ChartPoint' });
 export type ChartPoint = z.infer<typeof pointSchema>;
@@ -21,7 +24,7 @@ const comparisonSchema = z
   .object({
     from: calendarDateSchema,
     to: calendarDateSchema,
-    value: z.int(),
+    value: z.number(),
     growthRate: z.number().nullable().describe('0.12 is 12% up. Null when `value` is 0.'),
   })
   .meta({ id: 'YearComparison', description: 'The same elapsed days, a year earlier.' });

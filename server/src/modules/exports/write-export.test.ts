@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Writable } from 'node:stream';
+import { PassThrough, Writable } from 'node:stream';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { createCompany } from '../../../tests/support/directory-factories.ts';
@@ -187,6 +187,22 @@ test('an aborted download releases its database connection', async () => {
       writeExport(context, { recordType: 'orders', ...ALL_TIME }, output),
     ).rejects.toThrow('Aborted');
   }
+});
+
+test('stalled downloads leave database connections for other requests', async () => {
+  const store = await createTestStore();
+  const context = store.getContext();
+  const poolSize = context.database.$client.options.max;
+  const outputs = Array.from({ length: poolSize }, () => new PassThrough({ highWaterMark: 0 }));
+  const downloads = outputs.map((output) =>
+    writeExport(context, { recordType: 'orders', ...ALL_TIME }, output),
+  );
+
+  const { status } = await store.anonymous.get('/health');
+  for (const output of outputs) output.resume();
+  await Promise.all(downloads);
+
+  expect(status).toBe(200);
 });
 
 test('staff may not export', async () => {

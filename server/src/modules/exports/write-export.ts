@@ -1,6 +1,7 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { sql } from 'drizzle-orm';
+import { Semaphore } from 'es-toolkit';
 import type { DateRange } from '../../calendar/periods.ts';
 import type { StoreContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';
@@ -16,16 +17,25 @@ const EXPORTS: Record<ExportRecordType, CsvExport> = {
   payments: exportPayments,
 };
 
+/** An export holds a pooled connection for as long as its download takes, so further ones wait. */
+const MAX_CONCURRENT_EXPORT_COUNT = 4;
+const exportSemaphore = new Semaphore(MAX_CONCURRENT_EXPORT_COUNT);
+
 /** Streams a CSV file from one database snapshot, as fast as `output` accepts it. */
-export function writeExport(
+export async function writeExport(
   context: StoreContext,
   { recordType, ...range }: DateRange & { recordType: ExportRecordType },
   output: Writable,
 ): Promise<void> {
-  return runInTransaction(context, async (snapshot) => {
-    await snapshot.database.execute(
-      sql`set transaction isolation level repeatable read, read only`,
-    );
-    await pipeline(EXPORTS[recordType](snapshot, range), output);
-  });
+  await exportSemaphore.acquire();
+  try {
+    await runInTransaction(context, async (snapshot) => {
+      await snapshot.database.execute(
+        sql`set transaction isolation level repeatable read, read only`,
+      );
+      await pipeline(EXPORTS[recordType](snapshot, range), output);
+    });
+  } finally {
+    exportSemaphore.release();
+  }
 }

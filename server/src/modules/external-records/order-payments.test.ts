@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   changeOrderStatus,
   createOrder,
+  createPayment,
   getMetrics,
   getOrder,
   payOrder,
@@ -221,5 +222,48 @@ describe('a payment record', () => {
 
     expect((await putPayment(fields)).body.code).toBe(code);
     expect(await listPaymentAmounts(store)).toEqual([10_000]);
+  });
+});
+
+describe('a payment record for the amount of a deposit from the app', () => {
+  const receivedAt = '2026-10-21T14:00:00Z';
+
+  async function createStorefrontWithDeposit(reference?: string) {
+    const storefront = await createStorefront();
+    const { customerId, invoiceId } = await storefront.syncOrder();
+    const deposit = { customerId, invoiceId, amount: 3000, reference, receivedAt };
+    await createPayment(storefront.store, deposit);
+    return storefront;
+  }
+
+  test.each([
+    ['is that deposit if it has the same reference', 'ch_1', { reference: 'ch_1' }, [3000]],
+    [
+      'is that deposit if it has the same date',
+      undefined,
+      { reference: 'ch_1', receivedAt },
+      [3000],
+    ],
+    [
+      'is new money if the references differ',
+      'ch_1',
+      { reference: 'ch_2', receivedAt },
+      [3000, 3000],
+    ],
+  ])('%s', async (_case, reference, fields, expectedAmounts) => {
+    const { store, putPayment } = await createStorefrontWithDeposit(reference);
+
+    await readBody(putPayment({ amount: 3000, ...fields }));
+
+    expect(await listPaymentAmounts(store)).toEqual(expectedAmounts);
+  });
+
+  test('is new money once another record has matched the deposit', async () => {
+    const { store, putPayment } = await createStorefrontWithDeposit();
+
+    await readBody(putPayment({ externalId: '1', amount: 3000, receivedAt }));
+    await readBody(putPayment({ externalId: '2', amount: 3000, receivedAt }));
+
+    expect(await listPaymentAmounts(store)).toEqual([3000, 3000]);
   });
 });

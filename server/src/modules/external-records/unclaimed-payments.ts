@@ -8,10 +8,10 @@ import { ledgerEntries } from '../ledger/tables.ts';
 import { type Payment, payments } from '../payments/tables.ts';
 import type { BuyerIndex } from './buyers.ts';
 import { findCustomer, listIdentityKeys } from './customer-index.ts';
-import { listExternalPayments, type OrderAccount } from './order-accounts.ts';
+import { listExternalPayments, listRelatedPayments, type OrderAccount } from './order-accounts.ts';
 import type { ExternalPayment } from './schemas.ts';
 
-// A payment that was created from an order's `paidAmount` is unclaimed until the payment record
+// A payment from the app or from an order's `paidAmount` is unclaimed until the payment record
 // arrives that describes the same money.
 
 export function findUnclaimedPayment(
@@ -22,6 +22,26 @@ export function findUnclaimedPayment(
   return listExternalPayments(draft, account).find(
     (payment) => payment.externalId === null && payment.amount === amount,
   );
+}
+
+/**
+ * Finds an unclaimed payment that the app recorded for the order, with the record's amount and
+ * reference. Unless both have a reference, their dates are compared instead.
+ */
+export function findAppPayment(
+  draft: LedgerDraft,
+  account: OrderAccount,
+  { amount, reference, receivedAt }: ExternalPayment,
+): Payment | undefined {
+  const receivedDate = toLocalDate(receivedAt, draft.transaction.store.timezone);
+  return listRelatedPayments(draft, account)
+    .filter(({ authorId, externalId, voidedAt }) => authorId && !externalId && !voidedAt)
+    .filter((payment) => payment.amount === amount)
+    .find((payment) =>
+      reference && payment.reference
+        ? payment.reference === reference
+        : payment.receivedDate === receivedDate,
+    );
 }
 
 /** Returns the orders among which `findAccountByPayment` searches for records without an order. */

@@ -37,6 +37,7 @@ import {
 import type { ExternalPayment } from './schemas.ts';
 import {
   findAccountByPayment,
+  findAppPayment,
   findUnclaimedPayment,
   listCandidateOrderIds,
 } from './unclaimed-payments.ts';
@@ -96,6 +97,12 @@ async function addOrderPaymentRecord(
   account: OrderAccount,
   record: ExternalPayment,
 ): Promise<AcceptedResult> {
+  const appPayment = findAppPayment(draft, account, record);
+  if (appPayment) {
+    account.state.itemizedPaidAmount += record.amount;
+    return updateDetails(draft, appPayment, record);
+  }
+
   const payment = await applyItemizedPayment(draft, account, record.amount, mergeDetails(record));
   if (payment) return { outcome: 'created', id: payment.id };
   return updateDetails(draft, findUnclaimedPayment(draft, account, record.amount), record);

@@ -15,6 +15,16 @@ import {
 const OLD_INSTANT = '2026-01-01T00:00:00Z';
 
 describe('products', () => {
+  test('parallel deliveries of one new SKU under different ids create one product', async () => {
+    const { store, putProduct } = await createStorefront();
+
+    await Promise.all(
+      Array.from({ length: 10 }, (_, externalId) => readBody(putProduct({ externalId }))),
+    );
+
+    expect(await listItems(store, 'products')).toHaveLength(1);
+  });
+
   test('a new product can be found by search', async () => {
     const { store, putProduct } = await createStorefront();
 

@@ -13,6 +13,7 @@ import {
   type UpsertResult,
 } from './deliveries.ts';
 import type { ExternalSync } from './external-sync.ts';
+import { claimLookupKeys } from './external-versions.ts';
 import { findProductsBySku } from './find-products.ts';
 import { hasChanges } from './has-changes.ts';
 import type { ExternalProduct } from './schemas.ts';
@@ -33,13 +34,15 @@ export async function upsertProducts(
   const deliveries = await lockDeliveries(sync, 'product', records, ({ externalId, sku }) =>
     externalId ? `id:${externalId}` : `sku:${normalizeSku(sku)}`,
   );
+  const skus = records.map((record) => normalizeSku(record.sku));
+  await claimLookupKeys(
+    sync.transaction,
+    skus.map((sku) => `sku:${sku}`),
+  );
   const knownIds = deliveries.flatMap(({ version }) => version.recordId ?? []);
   const batch: ProductBatch = {
     sync,
-    productsBySku: await findProductsBySku(
-      sync.transaction,
-      records.map((record) => record.sku),
-    ),
+    productsBySku: await findProductsBySku(sync.transaction, skus),
     productsById: indexById(
       await database
         .select()

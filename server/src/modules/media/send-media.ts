@@ -32,8 +32,6 @@ export async function sendMedia(
       'Cache-Control': 'private, max-age=86400, immutable',
     });
     await pipeline(file.createReadStream(), response);
-  } catch (error) {
-    if (!isClientDisconnection(error)) throw error;
   } finally {
     await file.close();
   }
@@ -55,8 +53,4 @@ export async function getDownloadableMedia(
     );
   if (!record) throw createNotFoundError('media', id);
   return record;
-}
-
-function isClientDisconnection(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
 }

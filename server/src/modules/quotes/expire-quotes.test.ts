@@ -5,7 +5,8 @@ import { createQuote, getQuote } from '../../../tests/support/quote-factories.ts
 import { runCli } from '../../../tests/support/run-cli.ts';
 import { createTestStore, database, type TestStore } from '../../../tests/support/test-store.ts';
 import { notifications } from '../notifications/tables.ts';
-import { expireStoreQuotes } from './expire-quotes.ts';
+import { expireQuotes, expireStoreQuotes } from './expire-quotes.ts';
+import { quoteStatusTotals } from './tables.ts';
 
 function createOctoberStore() {
   return createTestStore({ now: '2026-10-01T15:00:00Z', timezone: 'America/Chicago' });
@@ -124,5 +125,29 @@ describe('expiry reminders', () => {
     await runJobOn(store, '2026-10-19');
 
     expect(await listReminderDays(store)).toEqual([]);
+  });
+});
+
+describe('the run over all stores', () => {
+  // No other test has a quote that expires this early, so the run changes no other test's store.
+  async function createStoreWithPastQuote() {
+    const store = await createTestStore({ now: '1990-01-01T15:00:00Z' });
+    const quote = await createQuote(store, { expiresAt: '1990-01-10' });
+    store.setNow('1990-01-11T15:00:00Z');
+    return { store, getStatus: async () => (await getQuote(store, quote)).status };
+  }
+
+  it('continues after a store that fails, and then reports the failure', async () => {
+    const first = await createStoreWithPastQuote();
+    const failing = await createStoreWithPastQuote();
+    const last = await createStoreWithPastQuote();
+    // The next expired quote overflows this integer column.
+    await database
+      .insert(quoteStatusTotals)
+      .values({ storeId: failing.store.id, status: 'expired', count: 2 ** 31 - 1, total: 0 });
+
+    await expect(expireQuotes(first.store.getContext())).rejects.toThrow();
+
+    expect([await first.getStatus(), await last.getStatus()]).toEqual(['expired', 'expired']);
   });
 });

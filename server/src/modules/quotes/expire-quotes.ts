@@ -3,6 +3,7 @@ import { countDaysBetween } from '../../calendar/dates.ts';
 import { type Context, getToday, type StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import { runInTransaction } from '../../db/transaction.ts';
+import { runForEach } from '../../jobs/run-for-each.ts';
 import { customers } from '../customers/tables.ts';
 import { notifyUsers } from '../notifications/notify-users.ts';
 import { announceChange } from '../stores/announce-change.ts';
@@ -15,9 +16,9 @@ import { quotes } from './tables.ts';
 /** Runs `expireStoreQuotes` for every store, and returns the number of quotes that it expired. */
 export async function expireQuotes(context: Context): Promise<number> {
   let expiredCount = 0;
-  for (const store of await context.database.select().from(stores)) {
+  await runForEach(await context.database.select().from(stores), async (store) => {
     expiredCount += await expireStoreQuotes({ ...context, store, user: null });
-  }
+  });
   return expiredCount;
 }
 
