@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { changeOrderStatus, getNotificationPreferences, listNotifications } from '@/api/generated';
+import { endSession } from '@/api/sessionStore';
 import { runBackgroundSync } from '@/background/runBackgroundSync';
 import {
   addCustomer,
@@ -56,13 +57,13 @@ describe('the list', () => {
 describe('alerts', () => {
   test('an order that is created and completed alerts once, and nothing follows sign-out', async () => {
     const store = await createTestStore();
-    const { services, showAlert } = await launchWithPush(store, '/more');
+    const { services, showAlert } = await launchWithPush(store);
     const { id } = await addOrder(store);
     await changeOrderStatus({ client: store.client, path: { id }, body: { status: 'completed' } });
     await waitFor(() => expect(showAlert).toHaveBeenCalled());
     await services.pushGateway.poll();
 
-    await pressControl('Sign out');
+    await act(() => endSession('requested'));
     await screen.findByLabelText('Store address');
     expect(services.notificationTray.getAlerts()).toEqual([]);
     await addOrder(store);
@@ -198,13 +199,13 @@ describe('settings', () => {
 });
 
 describe('the widget', () => {
-  async function launchWithOrder(path = '/') {
+  async function launchWithOrder() {
     const store = await createTestStore();
     await addOrder(store);
     // The proxy forwards no socket, so only the trigger under test can refresh the widget.
     const proxy = await startFaultProxy(store);
     proxy.setFault('GET /socket.io/', 'holdRequest');
-    const { services } = await renderApp({ store: proxy.store, path });
+    const { services } = await renderApp({ store: proxy.store });
     await waitFor(() => expect(services.homeWidget.getContent()?.headline).toBe('$11.00'));
     return { store, ...services };
   }
@@ -231,9 +232,9 @@ describe('the widget', () => {
   });
 
   test('is cleared at once on sign-out', async () => {
-    const { homeWidget } = await launchWithOrder('/more');
+    const { homeWidget } = await launchWithOrder();
 
-    await pressControl('Sign out');
+    await act(() => endSession('requested'));
     await screen.findByLabelText('Store address');
 
     expect(homeWidget.getContent()?.headline).toBe('Signed out');

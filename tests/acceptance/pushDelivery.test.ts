@@ -93,7 +93,7 @@ describe('the background task', () => {
     expect(await runBackgroundSync(services)).toBe(true);
 
     expect(services.notificationTray.getAlerts()).toMatchObject([
-      { title: 'New order SO-1001', body: 'Ada Tools · $11.00' },
+      { title: 'New order SO-1001', body: '$11.00 · Ada Tools' },
     ]);
     expect(services.homeWidget.getContent()?.headline).toBe('$11.00');
   });

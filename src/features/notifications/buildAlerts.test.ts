@@ -44,9 +44,9 @@ test("a quote's expiry is counted from the day of the reminder", () => {
   const quote = { quoteId: 'q', quoteNumber: 'QT-1001', customerName: 'Ada Tools' };
   const reminder: NotificationContent = { type: 'quote_expiring', ...quote, daysLeft: 1 };
 
-  expect(buildAlertsFor([reminder])[0]?.body).toBe('Ada Tools · Expires tomorrow');
+  expect(buildAlertsFor([reminder])[0]?.body).toBe('Expires tomorrow · Ada Tools');
   expect(buildAlertsFor([reminder], '2020-03-01T12:00:00Z')[0]?.body).toBe(
-    'Ada Tools · Was due to expire Mar 2, 2020',
+    'Was due to expire Mar 2, 2020 · Ada Tools',
   );
 });
 

@@ -20,7 +20,7 @@ function describeExpiry(expiryDate: CalendarDate, formatters: Formatters): strin
   return `${verb} ${formatters.formatInlineDate(expiryDate)}`;
 }
 
-/** Words a notification, for the list and for the system's alert alike. */
+/** Words a notification for the list and the alert. Names come last, so truncation cuts no figure. */
 export function describeNotification(
   { content, createdAt }: UserNotification,
   formatters: Formatters,
@@ -30,16 +30,16 @@ export function describeNotification(
     case 'new_order':
       return {
         title: `New order ${content.orderNumber}`,
-        body: joinMetadata(content.customerName, formatMoney(content.total)),
+        body: joinMetadata(formatMoney(content.total), content.customerName),
         pathname: `/orders/${content.orderId}`,
       };
     case 'failed_payment':
       return {
         title: 'Payment failed',
         body: joinMetadata(
-          content.customerName,
           content.orderNumber,
           formatMoney(content.amountDue),
+          content.customerName,
         ),
         pathname: `/orders/${content.orderId}`,
       };
@@ -47,7 +47,7 @@ export function describeNotification(
       const expiryDate = addCalendarDays(toCalendarDate(createdAt), content.daysLeft);
       return {
         title: `Quote ${content.quoteNumber} expiring`,
-        body: joinMetadata(content.customerName, describeExpiry(expiryDate, formatters)),
+        body: joinMetadata(describeExpiry(expiryDate, formatters), content.customerName),
         pathname: `/quotes/${content.quoteId}`,
       };
     }
@@ -62,8 +62,8 @@ export function describeNotification(
       return {
         title: hasStock ? 'Low stock' : 'Out of stock',
         body: joinMetadata(
-          content.productName,
           hasStock && `${formatNumber(content.available)} left`,
+          content.productName,
         ),
         pathname: `/products/${content.productId}`,
       };

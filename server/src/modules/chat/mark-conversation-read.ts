@@ -1,9 +1,9 @@
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
 import { equalsAny } from '../../db/expressions.ts';
 import { runInTransaction } from '../../db/transaction.ts';
+import { markNotificationsRead } from '../notifications/mark-notifications-read.ts';
 import { notifications } from '../notifications/tables.ts';
-import { announceChange } from '../stores/announce-change.ts';
 import { announceChatEvent } from './announce-chat-event.ts';
 import { getCustomerName } from './get-customer-name.ts';
 import type { ConversationUnread } from './schemas.ts';
@@ -47,18 +47,12 @@ async function markChatNotificationsRead(
   customerId: string,
   creationInstants: string[],
 ): Promise<void> {
-  const { database, store, user, now } = transaction;
-  const { rowCount } = await database
-    .update(notifications)
-    .set({ readAt: now })
-    .where(
-      and(
-        eq(notifications.storeId, store.id),
-        eq(notifications.userId, user.id),
-        equalsAny(notifications.createdAt, creationInstants),
-        isNull(notifications.readAt),
-        sql`${notifications.content} @> ${JSON.stringify({ type: 'new_chat_message', customerId })}`,
-      ),
-    );
-  if (rowCount) await announceChange(transaction, { storeId: store.id, topic: 'notifications' });
+  const content = JSON.stringify({ type: 'new_chat_message', customerId });
+  await markNotificationsRead(
+    transaction,
+    and(
+      equalsAny(notifications.createdAt, creationInstants),
+      sql`${notifications.content} @> ${content}`,
+    ),
+  );
 }

@@ -18,7 +18,7 @@ export function PermissionNotice({
       <Notice
         icon="notifications-outline"
         title="Get alerts on this phone"
-        message="Hear about new orders and messages without checking the app."
+        message="Know when an order or a message comes in."
         action={{ label: 'Allow alerts', onPress: requestPermission }}
       />
     );
@@ -28,8 +28,8 @@ export function PermissionNotice({
     <Notice
       tone="warning"
       icon="notifications-off-outline"
-      title="Alerts are blocked on this phone"
-      message="Allow notifications for Tillside in your phone's settings. You'll still find them under the bell."
+      title="Alerts are blocked"
+      message="Allow them in your phone's settings. The bell still lists everything."
       action={{ label: 'Open settings', onPress: openSettings }}
     />
   );
