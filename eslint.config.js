@@ -6,6 +6,19 @@ const importRules = require('./eslint.imports');
 
 const TEST_FILES = ['tests/**', '**/*.test.{ts,tsx}'];
 const PHONE_ONLY_MESSAGE = 'src/ targets phones only. Pass a stand-in from dev/ instead.';
+// Node and Chromium have these, so no test would fail.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+];
 
 module.exports = defineConfig([
   globalIgnores(['server', 'android', 'ios', '**/dist', '**/.expo', 'src/api/generated']),
@@ -60,6 +73,10 @@ module.exports = defineConfig([
         ...['__DEV__', 'window', 'document', 'navigator', 'localStorage', 'location'].map(
           (name) => ({ name, message: PHONE_ONLY_MESSAGE }),
         ),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((api) => ({ ...api, message: 'Hermes does not implement it.' })),
       ],
       'no-restricted-syntax': [
         'error',

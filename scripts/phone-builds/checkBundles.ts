@@ -9,6 +9,10 @@ import { runExpo } from './runExpo';
 const NON_PRODUCTION_MODULE = /^\/?(dev|tests|scripts|server)\/|^\/?src\/.*\.test\.tsx?$/;
 // Only the style sheet that NativeWind compiles contains this string.
 const STYLE_SHEET_VARIABLE = '--color-background';
+// Present when an import bypasses Paper's Babel plugin, and bundles every component.
+const PAPER_INDEX_MODULE = '/node_modules/react-native-paper/lib/module/index.js';
+/** The limit for one platform's bundle and assets together. */
+const MAX_TOTAL_BYTES = 9_300_000;
 
 const metadataSchema = z.object({
   fileMetadata: z.record(
@@ -22,12 +26,25 @@ function readJson(directory: string, filePath: string): unknown {
   return JSON.parse(readFileSync(path.join(directory, filePath), 'utf8'));
 }
 
-function formatTotalSize(directory: string, filePaths: string[]): string {
+function sumFileSizes(directory: string, filePaths: string[]): number {
   const sizes = filePaths.map((filePath) => statSync(path.join(directory, filePath)).size);
-  return `${(sizes.reduce((total, size) => total + size, 0) / 1e6).toFixed(2)} MB`;
+  return sizes.reduce((total, size) => total + size, 0);
 }
 
-/** Exports the production entry point for both platforms, checks its modules and prints its size. */
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(2)} MB`;
+}
+
+function checkSize(platform: string, bundleBytes: number, assetBytes: number): void {
+  const summary = `${platform}: bundle ${formatMegabytes(bundleBytes)}, assets ${formatMegabytes(assetBytes)}`;
+  console.log(summary);
+  assert.ok(
+    bundleBytes + assetBytes < MAX_TOTAL_BYTES,
+    `${summary}; the total must be below ${formatMegabytes(MAX_TOTAL_BYTES)}`,
+  );
+}
+
+/** Exports the production entry point for both platforms, and checks its modules and size. */
 export function checkBundles(outputDirectory: string): void {
   // The Hermes compiler has no build for Linux on Arm.
   const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
@@ -50,11 +67,16 @@ export function checkBundles(outputDirectory: string): void {
       bundleContent.includes(STYLE_SHEET_VARIABLE),
       `${platform} bundle has no style sheet`,
     );
+    assert.ok(
+      !sources.includes(PAPER_INDEX_MODULE),
+      `${platform} bundle has ${PAPER_INDEX_MODULE}`,
+    );
 
-    const bundleSize = formatTotalSize(outputDirectory, [bundle]);
     const assetPaths = assets.map((asset) => asset.path);
-    console.log(
-      `${platform}: bundle ${bundleSize}, assets ${formatTotalSize(outputDirectory, assetPaths)}`,
+    checkSize(
+      platform,
+      sumFileSizes(outputDirectory, [bundle]),
+      sumFileSizes(outputDirectory, assetPaths),
     );
   }
 }

@@ -28,6 +28,9 @@ function checkAndroidProject(directory: string): void {
     /<uses-permission android:name="[\w.]+\.(\w+)"(?![^>]*tools:node="remove")/g,
   );
   assert.deepEqual(permissions, EXPECTED_ANDROID_PERMISSIONS);
+  assert.match(manifest, /android:allowBackup="false"/);
+  assert.match(manifest, /android:supportsRtl="false"/);
+  assert.doesNotMatch(manifest, /android:usesCleartextTraffic="true"/);
   console.log(`android: permissions ${permissions.join(', ')}`);
 }
 

@@ -1,5 +1,9 @@
 import { DefaultTheme, type Theme as NavigationTheme } from 'expo-router';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import {
+  configureFonts,
+  DefaultTheme as DefaultPaperTheme,
+  type MD3Theme,
+} from 'react-native-paper';
 
 import type { ThemeColors } from './colors';
 import { fontFamilies } from './typography';
@@ -8,13 +12,14 @@ const paperFonts = configureFonts({
   config: { fontFamily: fontFamilies.regular, fontWeight: 'normal', letterSpacing: 0 },
 });
 
+// Paper's Babel plugin has no mapping for MD3LightTheme or MD3DarkTheme: either bundles all of Paper.
 export function createPaperTheme(colors: ThemeColors, isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultPaperTheme,
+    dark: isDark,
     fonts: paperFonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultPaperTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.infoTint,

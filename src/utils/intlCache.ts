@@ -1,3 +1,11 @@
+// Hermes throws for a name that is newer than the phone's timezone data. Former names stay valid.
+const FORMER_TIMEZONE_NAMES = new Map<string | undefined, string>([
+  ['America/Nuuk', 'America/Godthab'],
+  ['Asia/Yangon', 'Asia/Rangoon'],
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Pacific/Kanton', 'Pacific/Enderbury'],
+]);
+
 // Constructing an Intl formatter calls into the platform on Hermes and is too slow for list rows.
 function cacheFormatters<Options, Formatter>(
   createFormatter: (locale: string, options: Options) => Formatter,
@@ -15,6 +23,7 @@ export const getNumberFormat = cacheFormatters(
   (locale, options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
 );
 
-export const getDateTimeFormat = cacheFormatters(
-  (locale, options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(locale, options),
-);
+export const getDateTimeFormat = cacheFormatters((locale, options: Intl.DateTimeFormatOptions) => {
+  const timeZone = FORMER_TIMEZONE_NAMES.get(options.timeZone) ?? options.timeZone;
+  return new Intl.DateTimeFormat(locale, { ...options, timeZone });
+});

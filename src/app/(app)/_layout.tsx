@@ -14,12 +14,15 @@ import { useWidgetSync } from '@/features/widget';
 export const unstable_settings = { anchor: '(tabs)', screenErrorBoundary: CrashScreen };
 
 const EDITOR_OR_PICKER_ROUTE = /^pick-|\/(new|edit|assign)$/;
+const HORIZONTAL_DRAG_ROUTE = /^reports\/|^chats\/photo$/;
 
 // These are not native modals, because a detail opened from one would appear behind it on iOS.
 function getScreenOptions({ route }: { route: { name: string } }): NativeStackNavigationOptions {
   return {
     headerShown: false,
     animation: EDITOR_OR_PICKER_ROUTE.test(route.name) ? 'slide_from_bottom' : 'default',
+    // iOS 26 goes back on a swipe from anywhere, which competes with dragging a chart or a photo.
+    fullScreenGestureEnabled: HORIZONTAL_DRAG_ROUTE.test(route.name) ? false : undefined,
   };
 }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderComponent } from '@tests/support/renderComponent';
 import { pressControl } from '@tests/support/userActions';
@@ -49,4 +49,23 @@ test('a failed page is fetched again only by Retry', async () => {
   await pressControl('Retry');
 
   expect(fetchNextPage).toHaveBeenCalledTimes(1);
+});
+
+// FlashList's Jest setup replaces only its measurements: 100-point rows in a 900-point viewport.
+test('a list of 3,000 loaded orders keeps at most 30 rows mounted while it scrolls', async () => {
+  await renderList(Array.from({ length: 3000 }, (_, index) => `SO-${index}`));
+  const getMountedIndexes = () =>
+    screen.getAllByText(/^SO-/).map((row) => Number(row.props.children.replace('SO-', '')));
+  expect(getMountedIndexes().length).toBeLessThanOrEqual(30);
+
+  for (let offset = 20_000; offset < 300_000; offset += 20_000) {
+    const previousLastIndex = Math.max(...getMountedIndexes());
+
+    await fireEvent.scroll(screen.getByText(`SO-${previousLastIndex}`), {
+      nativeEvent: { contentOffset: { x: 0, y: offset } },
+    });
+
+    expect(Math.max(...getMountedIndexes())).toBeGreaterThan(previousLastIndex);
+    expect(getMountedIndexes().length).toBeLessThanOrEqual(30);
+  }
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/theme';
 
 import type { Action } from './action';
+import { useIosAnnouncement } from './announcements';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextLink } from './TextLink';
@@ -27,6 +28,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'info', title, icon, action }: NoticeProps): ReactElement {
+  useIosAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View className={`flex-row gap-2.5 rounded-control px-3.5 py-3 ${tintClassNames[tone]}`}>
       <Icon name={icon ?? DEFAULT_ICONS[tone]} tone={tone} />

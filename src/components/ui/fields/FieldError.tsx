@@ -7,6 +7,7 @@ import {
 } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useIosAnnouncement } from '../announcements';
 import { Text } from '../Text';
 import { ReportErrorViewContext, type ViewInstance } from './errorScrolling';
 import type { FieldBinding } from './fieldProps';
@@ -35,11 +36,14 @@ export function FieldError<Values extends FieldValues, Output>({
 
   const error: FormFieldError | undefined = get(errors, name);
   const validationMessage = error?.message ?? error?.root?.message;
-  if (!validationMessage) return null;
+  const text = validationMessage && (message ?? validationMessage);
+  useIosAnnouncement(text);
+
+  if (!text) return null;
   return (
     <View ref={viewRef} accessible role="alert" aria-live="polite">
       <Text variant="metadata" tone="danger">
-        {message ?? validationMessage}
+        {text}
       </Text>
     </View>
   );

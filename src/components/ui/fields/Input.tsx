@@ -1,6 +1,6 @@
 import { useImperativeHandle, useRef, useState } from 'react';
 import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, Pressable, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { fontFamilies, useThemeColors } from '@/theme';
@@ -81,6 +81,9 @@ export function Input(props: InputProps): ReactElement {
           onSubmitEditing: () => KeyboardController.setFocusTo('next'),
         })}
         {...inputProps}
+        // Android also selects the text on a layout change, so the next digit would replace an
+        // amount that has just widened its input.
+        {...(Platform.OS === 'android' && isFocused && { selectTextOnFocus: false })}
         onFocus={(event) => {
           setIsFocused(true);
           inputProps.onFocus?.(event);

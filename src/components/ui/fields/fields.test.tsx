@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { useForm, type Control } from 'react-hook-form';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { z } from 'zod';
 
 import { renderComponent } from '@tests/support/renderComponent';
@@ -66,6 +67,20 @@ describe('TextField', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ada@');
   });
 
+  test('VoiceOver announces an error', async () => {
+    await renderForm((binding) => <TextField {...binding} label="Name" />, {
+      defaultValue: '',
+      schema: z.string().min(1, 'Enter a name'),
+    });
+
+    await pressControl('Save');
+
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Enter a name',
+      { queue: true },
+    );
+  });
+
   test('a password is masked until it is revealed', async () => {
     await renderForm((binding) => <TextField {...binding} label="Password" secureTextEntry />, {
       defaultValue: '',
@@ -88,6 +103,17 @@ describe('MoneyField', () => {
     await pressControl('Save');
 
     expect(onSubmit).toHaveBeenCalledWith(123_456);
+  });
+
+  test('on Android, selectTextOnFocus is off while the input is focused', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    await renderForm(renderAmount, { defaultValue: 500 });
+    expect(screen.getByLabelText('Amount')).toHaveProp('selectTextOnFocus', true);
+
+    await fireEvent(screen.getByLabelText('Amount'), 'focus');
+    platform.restore();
+
+    expect(screen.getByLabelText('Amount')).toHaveProp('selectTextOnFocus', false);
   });
 
   test('submits null after its text is cleared', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
 import { radii } from '@/theme';
@@ -7,6 +7,8 @@ import { radii } from '@/theme';
 import { Button, ButtonGroup } from '../Button';
 import { Text } from '../Text';
 import { WindowOverlay } from './WindowOverlay';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 export interface ConfirmOptions {
   title: string;
@@ -30,8 +32,10 @@ export function ConfirmDialog({
   onResult,
 }: ConfirmDialogProps): ReactElement {
   const cancelDialog = (): void => onResult(false);
+  // In points: on iOS, Paper would resolve a percentage against the dialog's own height and clip it.
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
   const dialog = (
-    <Dialog visible onDismiss={cancelDialog} style={styles.dialog}>
+    <Dialog visible onDismiss={cancelDialog} style={[styles.dialog, { maxHeight }]}>
       <View style={styles.body}>
         <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 p-5">
           <Text role="heading" variant="header">
@@ -71,6 +75,6 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.sheet, marginHorizontal: 20, maxHeight: '90%' },
+  dialog: { borderRadius: radii.sheet, marginHorizontal: 20 },
   body: { flexShrink: 1, marginTop: 0 },
 });

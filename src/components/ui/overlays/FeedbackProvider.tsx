@@ -1,8 +1,8 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { createContext, useContext, useMemo, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
 
+import { announceOnIos } from '../announcements';
 import { FeedbackSnackbar, type FeedbackMessage } from './FeedbackSnackbar';
 import { SetSnackbarOffsetContext } from './snackbarOffset';
 
@@ -20,8 +20,7 @@ export function FeedbackProvider({ children }: PropsWithChildren): ReactElement 
   const feedback = useMemo<Feedback>(() => {
     function showMessage(nextMessage: FeedbackMessage): void {
       setMessage((current) => ({ ...nextMessage, id: (current?.id ?? 0) + 1 }));
-      // The snackbar is a live region, which only Android announces.
-      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(nextMessage.text);
+      announceOnIos(nextMessage.text);
     }
     return {
       showSuccess: (text) => {
