@@ -11,6 +11,8 @@ const NON_PRODUCTION_MODULE = /^\/?(dev|tests|scripts|server)\/|^\/?src\/.*\.tes
 const STYLE_SHEET_VARIABLE = '--color-background';
 // Present when an import bypasses Paper's Babel plugin, and bundles every component.
 const PAPER_INDEX_MODULE = '/node_modules/react-native-paper/lib/module/index.js';
+// Each has a native module for one platform only, so the other platform must not import it.
+const WIDGET_PACKAGES = { ios: 'expo-widgets', android: 'react-native-android-widget' };
 /** The limit for one platform's bundle and assets together. */
 const MAX_TOTAL_BYTES = 9_300_000;
 
@@ -33,6 +35,23 @@ function sumFileSizes(directory: string, filePaths: string[]): number {
 
 function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(2)} MB`;
+}
+
+function checkModules(platform: string, sources: string[]): void {
+  assert.ok(sources.includes('/src/App.tsx'), `${platform} source map lacks /src/App.tsx`);
+  const unexpectedModules = sources.filter(
+    (source) => NON_PRODUCTION_MODULE.test(source) || source === PAPER_INDEX_MODULE,
+  );
+  assert.deepEqual(unexpectedModules, [], `${platform} bundle has unexpected modules`);
+
+  for (const [widgetPlatform, packageName] of Object.entries(WIDGET_PACKAGES)) {
+    const isBundled = sources.some((source) => source.startsWith(`/node_modules/${packageName}/`));
+    assert.equal(
+      isBundled,
+      platform === widgetPlatform,
+      `${packageName} must be in the ${widgetPlatform} bundle only`,
+    );
+  }
 }
 
 function checkSize(platform: string, bundleBytes: number, assetBytes: number): void {
@@ -59,17 +78,11 @@ export function checkBundles(outputDirectory: string): void {
   const { fileMetadata } = metadataSchema.parse(readJson(outputDirectory, 'metadata.json'));
   for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
     const { sources } = sourceMapSchema.parse(readJson(outputDirectory, `${bundle}.map`));
-    assert.ok(sources.includes('/src/App.tsx'), `${platform} source map lacks /src/App.tsx`);
-    const unexpectedModules = sources.filter((source) => NON_PRODUCTION_MODULE.test(source));
-    assert.deepEqual(unexpectedModules, [], `${platform} bundle has non-production modules`);
+    checkModules(platform, sources);
     const bundleContent = readFileSync(path.join(outputDirectory, bundle));
     assert.ok(
       bundleContent.includes(STYLE_SHEET_VARIABLE),
       `${platform} bundle has no style sheet`,
-    );
-    assert.ok(
-      !sources.includes(PAPER_INDEX_MODULE),
-      `${platform} bundle has ${PAPER_INDEX_MODULE}`,
     );
 
     const assetPaths = assets.map((asset) => asset.path);

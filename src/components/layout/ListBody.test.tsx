@@ -54,6 +54,7 @@ test('a failed page is fetched again only by Retry', async () => {
 // FlashList's Jest setup replaces only its measurements: 100-point rows in a 900-point viewport.
 test('a list of 3,000 loaded orders keeps at most 30 rows mounted while it scrolls', async () => {
   await renderList(Array.from({ length: 3000 }, (_, index) => `SO-${index}`));
+  const [scrollView] = screen.container.queryAll(({ type }) => type === 'RCTScrollView');
   const getMountedIndexes = () =>
     screen.getAllByText(/^SO-/).map((row) => Number(row.props.children.replace('SO-', '')));
   expect(getMountedIndexes().length).toBeLessThanOrEqual(30);
@@ -61,7 +62,7 @@ test('a list of 3,000 loaded orders keeps at most 30 rows mounted while it scrol
   for (let offset = 20_000; offset < 300_000; offset += 20_000) {
     const previousLastIndex = Math.max(...getMountedIndexes());
 
-    await fireEvent.scroll(screen.getByText(`SO-${previousLastIndex}`), {
+    await fireEvent.scroll(scrollView!, {
       nativeEvent: { contentOffset: { x: 0, y: offset } },
     });
 
