@@ -6,12 +6,16 @@ import { Share } from 'react-native';
 
 import { sanitizeFileName } from './localFile';
 
+const PAPER_SIZE_POINTS = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
+
+export type PaperSize = keyof typeof PAPER_SIZE_POINTS;
+
 /** Passes content to other apps, by the clipboard or the share sheet. Each `fileName` includes its extension. */
 export interface Sharing {
   copyText: (text: string) => Promise<void>;
   /** Shares plain text, which may be or contain a link. */
   shareText: (text: string) => Promise<void>;
-  sharePdf: (document: { html: string; fileName: string }) => Promise<void>;
+  sharePdf: (document: { html: string; fileName: string; paperSize: PaperSize }) => Promise<void>;
   /** Rejects when the download fails or its HTTP status is not 2xx. */
   shareDownload: (download: {
     url: string;
@@ -39,8 +43,12 @@ export const nativeSharing: Sharing = {
     await Share.share({ message: text });
   },
 
-  async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGIN_POINTS });
+  async sharePdf({ html, fileName, paperSize }) {
+    const { uri } = await printToFileAsync({
+      ...PAPER_SIZE_POINTS[paperSize],
+      html,
+      margins: PDF_MARGIN_POINTS,
+    });
     const file = getCacheFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });

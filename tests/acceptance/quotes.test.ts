@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 
 import { cancelQuote, getOrder, getQuote, listQuotes } from '@/api/generated';
 import {
@@ -93,16 +93,17 @@ describe('quote editor', () => {
 });
 
 describe('quote actions', () => {
-  test('sending shares the total, but not the internal note', async () => {
+  test('sending shares the total and a link to the quote, but not the internal note', async () => {
     const store = await createTestStore();
     const quote = await addQuote(store, { notes: 'Can go 5% lower' });
     const { services } = await renderApp({ store, path: `/quotes/${quote.id}` });
 
     await pressControl('Send quote');
 
-    await screen.findByRole('button', { name: 'Mark accepted', disabled: false });
+    await waitFor(() => expect(services.sharing.shareText).toHaveBeenCalled());
     const sharedText = services.sharing.shareText.mock.lastCall?.[0];
-    expect(sharedText).toContain('Total: $11.00');
+    expect(sharedText).toContain('$11.00');
+    expect(sharedText).toContain(`/quotes/${quote.id}#`);
     expect(sharedText).not.toContain('5% lower');
   });
 

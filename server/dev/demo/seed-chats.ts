@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { StoreContext } from '../../src/context.ts';
+import { generateToken, hashToken } from '../../src/modules/auth/tokens.ts';
 import { markConversationRead } from '../../src/modules/chat/mark-conversation-read.ts';
 import { sendMessage } from '../../src/modules/chat/send-message.ts';
 import { getIncomingDirectory } from '../../src/modules/media/media-files.ts';
 import { storeMedia } from '../../src/modules/media/store-media.ts';
+import { portalLinks } from '../../src/modules/portal/tables.ts';
 import { type Role, ROLES } from '../../src/modules/users/roles.ts';
 import {
   BLADE_DATA_SHEET,
@@ -75,6 +77,7 @@ async function seedExchange(demo: DemoStore, exchange: DemoExchange): Promise<vo
   const { customerName, daysAgo, messages, unreadCount = 0 } = exchange;
   const conversationId = getDemoCustomerId(customerName);
   let lastSequence = 0;
+  await seedOpenedPortalLink(createPastContext(demo, 'owner', daysAgo, 8), conversationId);
 
   for (const [sender, hour, text, file] of messages) {
     const context =
@@ -90,6 +93,19 @@ async function seedExchange(demo: DemoStore, exchange: DemoExchange): Promise<vo
     const context = createPastContext(demo, role, daysAgo, 23);
     await markConversationRead(context, conversationId, lastSequence - unreadCount);
   }
+}
+
+async function seedOpenedPortalLink(
+  { database, store, now }: StoreContext,
+  customerId: string,
+): Promise<void> {
+  await database.insert(portalLinks).values({
+    tokenHash: hashToken(generateToken()),
+    storeId: store.id,
+    customerId,
+    createdAt: now,
+    lastOpenedAt: now,
+  });
 }
 
 async function uploadDemoFile(

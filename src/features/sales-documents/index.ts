@@ -6,4 +6,3 @@ export { toOrderInput, toQuoteInput } from './documentInput';
 export { useActiveLocations } from './hooks/useActiveLocations';
 export { EditDocumentScreen } from './screens/EditDocumentScreen';
 export { NewDocumentScreen } from './screens/NewDocumentScreen';
-export { formatTaxLabel } from './totals';

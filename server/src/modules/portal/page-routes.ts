@@ -4,12 +4,11 @@ import { pageQuerySchema } from '../../http/pagination.ts';
 import { defineRoute, type Exchange, type Route } from '../../http/route.ts';
 import { getCustomerBalance } from '../printable-documents/customer-balance.ts';
 import { getFormatters } from '../printable-documents/formatters.ts';
-import { getInvoiceDocument } from '../printable-documents/get-invoice-document.ts';
 import { getStatement } from '../printable-documents/get-statement.ts';
 import { renderTemplate } from '../printable-documents/templates.ts';
 import { getChatSettings } from './chat-settings.ts';
 import { portalAccess, type PortalContext } from './portal-access.ts';
-import { listDueInvoices, listPortalInvoices, matchVisibleInvoices } from './portal-invoices.ts';
+import { getPortalInvoice, listPortalInvoices } from './portal-invoices.ts';
 import { getCustomerPath, PORTAL_ASSET_PATH } from './portal-paths.ts';
 import { getPortalQuote, listPortalQuotes } from './portal-quotes.ts';
 
@@ -52,11 +51,12 @@ export const pageRoutes: Route[] = [
     path: '/:customerId',
     templateName: 'home',
     loadData: async ({ context }) => {
-      const [balance, quotePage, invoices] = await Promise.all([
+      const [balance, quotePage, invoicePage] = await Promise.all([
         getCustomerBalance(context, context.customer.id),
         listPortalQuotes(context, { onlyOpen: true }),
-        listDueInvoices(context, HOME_INVOICE_COUNT),
+        listPortalInvoices(context, { filter: 'open' }),
       ]);
+      const invoices = invoicePage.items.slice(0, HOME_INVOICE_COUNT);
       return { ...balance, quotes: quotePage.items, invoices };
     },
   }),
@@ -79,14 +79,14 @@ export const pageRoutes: Route[] = [
     path: '/:customerId/invoices',
     templateName: 'invoices',
     query: pageQuerySchema,
-    loadData: ({ context, query }) => listPortalInvoices(context, query.cursor),
+    loadData: ({ context, query }) => listPortalInvoices(context, query),
   }),
   definePage({
     path: '/:customerId/invoices/:id',
     templateName: 'invoice',
     params: idParamsSchema,
     loadData: async ({ context, params }) => ({
-      document: await getInvoiceDocument(context, params.id, matchVisibleInvoices(context)),
+      document: await getPortalInvoice(context, params.id),
     }),
   }),
   definePage({

@@ -9,6 +9,7 @@ import {
   openPortal,
   setPortalEnabled,
 } from '../../../tests/support/portal-factories.ts';
+import { createQuote } from '../../../tests/support/quote-factories.ts';
 import { createStorefront } from '../../../tests/support/storefront-factories.ts';
 import { createTestStore, database } from '../../../tests/support/test-store.ts';
 import { createApp } from '../../create-app.ts';
@@ -66,6 +67,13 @@ describe('portal links', () => {
     await setPortalEnabled(store, false);
 
     expect((await store.staff.post(getLinksPath(customer))).body.code).toBe('portal_disabled');
+  });
+
+  it("issues no link to another customer's quote", async () => {
+    const { store, customer } = await createTestPortal();
+    const quoteId = (await createQuote(store, {}, ['send'])).id;
+
+    expect((await store.staff.post(getLinksPath(customer)).send({ quoteId })).status).toBe(404);
   });
 
   it.each(['get', 'post', 'delete'] as const)(

@@ -5,6 +5,7 @@ import { ApiError, createNotFoundError } from '../../http/api-error.ts';
 import { generateToken, hashToken } from '../auth/tokens.ts';
 import { customers } from '../customers/tables.ts';
 import { findEnabledIntegration } from '../integrations/find-integration.ts';
+import { quotes } from '../quotes/tables.ts';
 import { announceChange, changeStoreRecords } from '../stores/announce-change.ts';
 import { getCustomerPath, getQuotePath } from './portal-paths.ts';
 import type { NewPortalLink, PortalLink, PortalStatus } from './schemas.ts';
@@ -37,6 +38,7 @@ export async function createPortalLink(
   { publicUrl, quoteId }: NewPortalLink & { publicUrl: string },
 ): Promise<PortalLink> {
   const { enabled } = await getPortalStatus(context, customerId);
+  if (quoteId) await assertCustomerQuote(context, customerId, quoteId);
   if (!enabled) {
     throw new ApiError('portal_disabled', 'integration with kind=customer_portal is disabled');
   }
@@ -50,6 +52,16 @@ export async function createPortalLink(
   const path = quoteId ? getQuotePath(customerId, quoteId) : getCustomerPath(customerId);
   // A browser sends no fragment, so the token reaches no access log and no Referer header.
   return { url: `${publicUrl}${path}#${token}` };
+}
+
+async function assertCustomerQuote(
+  { database, store }: StoreContext,
+  customerId: string,
+  quoteId: string,
+): Promise<void> {
+  const condition = and(matchRecord(quotes, store.id, quoteId), eq(quotes.customerId, customerId));
+  const quoteCount = await database.$count(quotes, condition);
+  if (quoteCount === 0) throw createNotFoundError('quote', quoteId, 'quoteId');
 }
 
 /** Deletes all of a customer's links, and disconnects the sockets that use them. */

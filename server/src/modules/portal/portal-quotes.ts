@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, gte, isNotNull, type SQL } from 'drizzle-orm';
-import { getToday } from '../../context.ts';
+import { getToday, type StoreContext } from '../../context.ts';
 import { createKeyset, type Page, toPage } from '../../http/pagination.ts';
 import { assertCurrentVersion } from '../../http/record-version.ts';
 import { sendMessage } from '../chat/send-message.ts';
@@ -9,7 +10,7 @@ import { getQuoteDocument, type QuoteDocument } from '../printable-documents/get
 import { selectQuoteSummaries } from '../quotes/quote-summaries.ts';
 import { acceptQuote } from '../quotes/quote-transitions.ts';
 import type { QuoteSummary } from '../quotes/schemas.ts';
-import { quotes } from '../quotes/tables.ts';
+import { type Quote, quotes } from '../quotes/tables.ts';
 import type { PortalContext } from './portal-access.ts';
 
 /** Editing a quote clears `sentAt`, which hides it until it is sent again. */
@@ -52,14 +53,14 @@ export async function acceptPortalQuote(
   const quote = await getPortalQuote(context, quoteId);
   // `acceptQuote` compares again under the row lock, so it accepts only the version visible here.
   assertCurrentVersion(version, quote.version);
-  const { history } = await acceptQuote(context, quoteId, { version });
+  await acceptQuote(context, quoteId, { version, applyEffects: postAcceptanceMessage });
+}
 
-  const acceptance = history.find(({ type }) => type === 'accepted');
-  if (quote.status !== 'sent' || !acceptance) return;
-  await sendMessage(context, {
-    // With the event's id, concurrent requests store one message.
-    id: acceptance.id,
-    conversationId: context.customer.id,
-    text: `Accepted quote ${quote.number} for ${getFormatters(context.store).formatMoney(quote.total)}.`,
+async function postAcceptanceMessage(transaction: StoreContext, quote: Quote): Promise<void> {
+  const total = getFormatters(transaction.store).formatMoney(quote.total);
+  await sendMessage(transaction, {
+    id: randomUUID(),
+    conversationId: quote.customerId,
+    text: `Accepted quote ${quote.number} for ${total}.`,
   });
 }

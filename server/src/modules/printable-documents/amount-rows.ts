@@ -1,7 +1,7 @@
 import { getCreditedTotal, type InvoiceBalance } from '../invoices/invoice-balance.ts';
 import type { DocumentContent } from './document-fields.ts';
 
-const PPM_PER_PERCENT = 10_000;
+const taxRateFormat = new Intl.NumberFormat('en', { style: 'percent', maximumFractionDigits: 4 });
 
 export interface AmountRow {
   label: string;
@@ -20,7 +20,7 @@ export function breakDownTotal(content: DocumentContent): TotalBreakdown {
   const { subtotal, discountAmount, shippingAmount, taxRatePpm, tax, total } = content;
   const remainder = total - (subtotal - discountAmount + shippingAmount);
   const addedTax = remainder === 0 ? 0 : tax;
-  const taxLabel = taxRatePpm > 0 ? `Tax ${taxRatePpm / PPM_PER_PERCENT}%` : 'Tax';
+  const taxLabel = taxRatePpm > 0 ? `Tax ${taxRateFormat.format(taxRatePpm / 1e6)}` : 'Tax';
   const optionalRows = omitZeroRows([
     { label: 'Discount', amount: -discountAmount },
     { label: 'Shipping', amount: shippingAmount },

@@ -4,6 +4,7 @@ import { matchRecord, sumOrZero } from '../../db/expressions.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { customers } from '../customers/tables.ts';
+import { hasUnapplied } from '../payments/payment-summaries.ts';
 import { payments } from '../payments/tables.ts';
 import { customerAging } from '../receivables/aging.ts';
 import type { ReceivableTotals } from '../receivables/schemas.ts';
@@ -18,8 +19,6 @@ export const isCustomerPayment = and(
   eq(payments.storeId, customers.storeId),
   eq(payments.customerId, customers.id),
 );
-
-export const hasUnapplied = sql`${payments.unapplied} > 0`;
 
 const customerCredit = sql`(select ${sumOrZero(payments.unapplied)} from ${payments} where ${and(isCustomerPayment, hasUnapplied)})`;
 

@@ -1,5 +1,5 @@
 import type { SQL } from 'drizzle-orm';
-import { matchRecord, selectChildRows } from '../../db/expressions.ts';
+import { selectChildRows } from '../../db/expressions.ts';
 import { companies } from '../companies/tables.ts';
 import { customers } from '../customers/tables.ts';
 import type { Order, OrderLine, orderLines } from '../orders/tables.ts';
@@ -36,12 +36,6 @@ export const recipientFields = {
   companyName: companies.name,
   taxId: companies.taxId,
 };
-
-export const customerCompanyCondition = matchRecord(
-  companies,
-  customers.storeId,
-  customers.companyId,
-);
 
 export function selectPrintedLines(
   table: typeof orderLines | typeof quoteLines,

@@ -4,6 +4,7 @@ import { getToday, type StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { companies } from '../companies/tables.ts';
+import { customerCompanyCondition } from '../customers/customer-summaries.ts';
 import { customers } from '../customers/tables.ts';
 import { deriveInvoiceState } from '../invoices/invoice-summaries.ts';
 import { type Invoice, invoices } from '../invoices/tables.ts';
@@ -17,7 +18,6 @@ import {
 import { type Badge, getInvoiceBadge } from './badges.ts';
 import {
   CONTENT_COLUMN_NAMES,
-  customerCompanyCondition,
   type DocumentContent,
   type PrintedLine,
   type Recipient,
@@ -25,7 +25,7 @@ import {
   selectPrintedLines,
 } from './document-fields.ts';
 
-interface InvoiceDocument
+export interface InvoiceDocument
   extends DocumentContent, TotalBreakdown, Pick<Invoice, 'issueDate' | 'dueDate' | 'amountDue'> {
   title: string;
   orderNumber: string;

@@ -4,6 +4,7 @@ import { getToday, type StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { companies } from '../companies/tables.ts';
+import { customerCompanyCondition } from '../customers/customer-summaries.ts';
 import { customers } from '../customers/tables.ts';
 import { matchQuoteLines } from '../quotes/quote-lines.ts';
 import { type Quote, quoteLines, quotes } from '../quotes/tables.ts';
@@ -11,7 +12,6 @@ import { breakDownTotal, type TotalBreakdown } from './amount-rows.ts';
 import { deriveQuoteState, type QuoteState } from './badges.ts';
 import {
   CONTENT_COLUMN_NAMES,
-  customerCompanyCondition,
   type DocumentContent,
   type PrintedLine,
   type Recipient,

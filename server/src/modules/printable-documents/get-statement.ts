@@ -7,19 +7,16 @@ import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { sumBy } from '../../db/rows.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { companies } from '../companies/tables.ts';
+import { customerCompanyCondition } from '../customers/customer-summaries.ts';
 import { customers } from '../customers/tables.ts';
 import { hasAmountDue } from '../invoices/invoice-summaries.ts';
 import { type Invoice, invoices } from '../invoices/tables.ts';
 import { type LedgerEntry, ledgerEntries } from '../ledger/tables.ts';
+import { hasUnapplied } from '../payments/payment-summaries.ts';
 import { type Payment, payments } from '../payments/tables.ts';
 import { type AmountRow, omitZeroRows } from './amount-rows.ts';
-import {
-  balanceFields,
-  type CustomerBalance,
-  hasUnapplied,
-  isCustomerPayment,
-} from './customer-balance.ts';
-import { customerCompanyCondition, type Recipient, recipientFields } from './document-fields.ts';
+import { balanceFields, type CustomerBalance, isCustomerPayment } from './customer-balance.ts';
+import { type Recipient, recipientFields } from './document-fields.ts';
 
 const PAYMENT_HISTORY_DAYS = 90;
 const INVOICE_COLUMN_NAMES = ['number', 'issueDate', 'dueDate', 'total', 'amountDue'] as const;

@@ -45,9 +45,9 @@ export function sendQuote(
 export function acceptQuote(
   context: StoreContext,
   quoteId: string,
-  { version }: TransitionInput = {},
+  { version, applyEffects }: Omit<Transition, 'action'> = {},
 ): Promise<QuoteDetail> {
-  return applyTransition(context, quoteId, { action: 'accept', version });
+  return applyTransition(context, quoteId, { action: 'accept', version, applyEffects });
 }
 
 export function cancelQuote(

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { refreshQueries } from '@/api';
 import { getConversationOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { HeaderButton, KeyboardAvoidingBody } from '@/components/layout';
+import { PortalLinkNotice } from '@/features/documents';
 import { DetailScreen, QueryContent } from '@/features/navigation';
 
 import { Composer } from '../components/composer/Composer';
@@ -38,6 +39,9 @@ export function ThreadScreen(): ReactElement {
     >
       <KeyboardAvoidingBody key={customerId}>
         {latestOrder && <LatestOrderCard order={latestOrder} />}
+        {conversation.data && (
+          <PortalLinkNotice customer={{ id: customerId, name: conversation.data.customerName }} />
+        )}
         <QueryContent query={screenQuery} recordName="customer" skeleton={<ThreadSkeleton />}>
           {(data) => (
             <>

@@ -7,6 +7,7 @@ import type { CatalogCustomer, Customer } from '@/api/generated';
 import { getCustomerOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ActionBar, HeaderButton, ScrollBody } from '@/components/layout';
 import { Button, Notice } from '@/components/ui';
+import { PortalLinkCard } from '@/features/documents';
 import { DetailScreen, QueryContent } from '@/features/navigation';
 import { useOfflineCustomer } from '@/features/offline';
 
@@ -25,6 +26,7 @@ function CustomerDetail({ customer }: { customer: Customer }): ReactElement {
         onPressBalance={() => router.push(`/receivables/${customer.id}`)}
       />
       <ContactCard customer={customer} />
+      {!customer.isGuest && <PortalLinkCard customer={customer} />}
       <RecentDocuments documents={customer} hidesCustomer onSeeAllOrders={openOrders} />
     </>
   );

@@ -6,6 +6,7 @@ import { refreshQueries } from '@/api';
 import { getInvoiceOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { HeaderButton, ScrollBody } from '@/components/layout';
 import { usePermissions } from '@/features/auth';
+import { SharePdfButton } from '@/features/documents';
 import { UnappliedPayments } from '@/features/ledger';
 import { DetailScreen, QueryContent } from '@/features/navigation';
 import { useDisclosure } from '@/hooks';
@@ -29,13 +30,16 @@ export function InvoiceScreen(): ReactElement {
       title={query.data?.number ?? 'Invoice'}
       query={query}
       headerActions={
-        hasMenu && (
-          <HeaderButton
-            icon="ellipsis-horizontal"
-            accessibilityLabel="More actions"
-            onPress={menu.open}
-          />
-        )
+        <>
+          {query.data && <SharePdfButton type="invoice" id={id} />}
+          {hasMenu && (
+            <HeaderButton
+              icon="ellipsis-horizontal"
+              accessibilityLabel="More actions"
+              onPress={menu.open}
+            />
+          )}
+        </>
       }
     >
       <QueryContent query={query} recordName="invoice">

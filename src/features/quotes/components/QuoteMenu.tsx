@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Quote } from '@/api/generated';
 import { HeaderButton } from '@/components/layout';
 import { ActionSheet, useConfirm } from '@/components/ui';
+import { useShareQuote } from '@/features/documents';
 import { useDisclosure } from '@/hooks';
 
 import { useQuoteActions } from '../hooks/useQuoteActions';
-import { useShareQuote } from '../hooks/useShareQuote';
 
 export function QuoteMenu({ quote }: { quote: Quote }): ReactElement {
   const { isReadOnly, isPermitted, applyTransition, offlineReason, openEditor, openDuplicate } =
@@ -54,6 +54,7 @@ export function QuoteMenu({ quote }: { quote: Quote }): ReactElement {
             label: 'Share again',
             icon: 'share-outline',
             onPress: () => shareQuote(quote),
+            ...offlineState,
           },
           { label: 'Duplicate quote', icon: 'copy-outline', onPress: openDuplicate },
           isPermitted('cancel') && {

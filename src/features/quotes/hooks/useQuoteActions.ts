@@ -9,9 +9,8 @@ import {
   type Quote,
   type QuoteAction,
 } from '@/api/generated';
+import { useShareQuote } from '@/features/documents';
 import { useFormatters } from '@/utils';
-
-import { useShareQuote } from './useShareQuote';
 
 const TRANSITIONS = {
   send: { sendRequest: sendQuote, successMessage: 'Quote sent' },
@@ -63,7 +62,7 @@ export function useQuoteActions(quote: Quote): QuoteActions {
       errorMessages: ERROR_MESSAGES,
       successMessage: (_quote, { action }) => TRANSITIONS[action].successMessage,
       onSuccess: (updatedQuote, { action }) => {
-        if (action === 'send') void shareQuote(updatedQuote);
+        if (action === 'send') shareQuote(updatedQuote);
       },
     },
   );

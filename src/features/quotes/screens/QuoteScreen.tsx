@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { refreshQueries } from '@/api';
 import { getQuoteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { ScrollBody } from '@/components/layout';
+import { SharePdfButton } from '@/features/documents';
 import { DetailScreen, QueryContent } from '@/features/navigation';
 import { CustomerCard, InternalNote, LinesCard } from '@/features/sales-documents';
 
@@ -21,7 +22,14 @@ export function QuoteScreen(): ReactElement {
     <DetailScreen
       title={query.data ? `Quote ${query.data.number}` : 'Quote'}
       query={query}
-      headerActions={query.data && <QuoteMenu quote={query.data} />}
+      headerActions={
+        query.data && (
+          <>
+            <SharePdfButton type="quote" id={id} />
+            <QuoteMenu quote={query.data} />
+          </>
+        )
+      }
     >
       <QueryContent query={query} recordName="quote">
         {(quote) => (

@@ -11,6 +11,7 @@ import {
 import { ActionBar } from '@/components/layout';
 import { Card, EmptyState, SectionHeader, TextLink } from '@/components/ui';
 import { usePermissions } from '@/features/auth';
+import { SharePdfButton } from '@/features/documents';
 import { InvoiceRow } from '@/features/invoices';
 import {
   CustomerContactRow,
@@ -58,7 +59,11 @@ export function ReceivableScreen(): ReactElement {
   const offlineReason = useOfflineReason('record payments');
 
   return (
-    <DetailScreen title="Balance" query={query}>
+    <DetailScreen
+      title="Balance"
+      query={query}
+      headerActions={query.data && <SharePdfButton type="statement" id={customerId} />}
+    >
       <QueryContent query={query} recordName="customer">
         {(receivable) => (
           <>
