@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { getOnlyRow } from '../../src/db/rows.ts';
 import { createDeletionRequest } from '../../src/modules/deletion-requests/save-deletion-request.ts';
 import { type User, users } from '../../src/modules/users/tables.ts';
@@ -6,6 +7,10 @@ import { createPastContext, type DemoStore } from './demo-store.ts';
 
 /** Adds a user whose access was removed, and one with a pending deletion request. */
 export async function seedTeam(demo: DemoStore): Promise<void> {
+  // The sample users must predate the order history that they authored.
+  const { database, store, now } = createPastContext(demo, 'owner', 760);
+  await database.update(users).set({ createdAt: now }).where(eq(users.storeId, store.id));
+
   await insertStaffUser(demo, {
     name: 'Tomas Lind',
     email: 'tomas@harborsupply.example',

@@ -3,6 +3,7 @@ import { and, eq, isNull, lte } from 'drizzle-orm';
 import type { Context, StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import { ApiError, createNotFoundError } from '../../http/api-error.ts';
+import { runForEach } from '../../jobs/run-for-each.ts';
 import { changeStoreRecords } from '../stores/announce-change.ts';
 import { stores } from '../stores/tables.ts';
 import { assertNotLastOwner, lockTeam } from '../users/change-team.ts';
@@ -37,7 +38,7 @@ export async function completeDueDeletionRequests(context: Context): Promise<voi
     )
     .orderBy(requestedAt);
 
-  for (const { requestId, store } of dueRequests) {
+  await runForEach(dueRequests, async ({ requestId, store }) => {
     try {
       await completeDeletionRequest({ ...context, store, user: null }, requestId);
     } catch (error) {
@@ -46,5 +47,5 @@ export async function completeDueDeletionRequests(context: Context): Promise<voi
         error instanceof ApiError && ['last_owner', 'not_found'].includes(error.code);
       if (!isSkipped) throw error;
     }
-  }
+  });
 }

@@ -5,7 +5,7 @@ import { newPasswordSchema, passwordSchema } from '../auth/passwords.ts';
 import { deletionRequestSchema } from '../deletion-requests/schemas.ts';
 import { ROLES } from './roles.ts';
 
-export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
+const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
 
 export const userSchema = z
   .object({

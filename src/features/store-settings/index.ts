@@ -1,0 +1,1 @@
+export { StoreSettingsScreen } from './screens/StoreSettingsScreen';

@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useApiMutation, useOfflineReason } from '@/api';
+import { updateStoreSettingsMutation } from '@/api/generated/@tanstack/react-query.gen';
+import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
+import { Button, Card, MetadataText, ValueRow } from '@/components/ui';
+import { usePermissions, useSession } from '@/features/auth';
+import { DetailScreen, ForbiddenState, navigateBack } from '@/features/navigation';
+
+import { SettingsFields } from '../components/SettingsFields';
+import { pickChangedSettings, settingsFormSchema, toFormValues } from '../settingsForm';
+
+function SettingsForm(): ReactElement {
+  const { store } = useSession();
+  const offlineReason = useOfflineReason('save settings');
+  const form = useForm({
+    resolver: zodResolver(settingsFormSchema),
+    // Fields that the user has not edited follow the store's current settings.
+    values: toFormValues(store),
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+  });
+  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
+  const { leaveWithoutConfirmation } = useDiscardConfirmation(isEdited);
+  const update = useApiMutation(updateStoreSettingsMutation(), {
+    form,
+    successMessage: 'Settings saved',
+    onSuccess: () => leaveWithoutConfirmation(navigateBack),
+  });
+  const saveSettings = form.handleSubmit((settings) =>
+    update.mutate({ body: pickChangedSettings(settings, store) }),
+  );
+
+  return (
+    <FormBody
+      footer={
+        <ActionBar disabledReason={offlineReason}>
+          <Button
+            label="Save settings"
+            disabled={offlineReason !== undefined}
+            loading={update.isPending}
+            onPress={saveSettings}
+          />
+        </ActionBar>
+      }
+    >
+      <SettingsFields control={form.control} />
+      <Card padded>
+        <ValueRow label="Currency" value={store.currency} />
+        <ValueRow label="Time zone" value={store.timezone.replaceAll('_', ' ')} />
+        <MetadataText>These were set when the store was created.</MetadataText>
+      </Card>
+    </FormBody>
+  );
+}
+
+export function StoreSettingsScreen(): ReactElement {
+  const { canManageStore } = usePermissions();
+  return (
+    <DetailScreen title="Store settings">
+      {canManageStore ? <SettingsForm /> : <ForbiddenState />}
+    </DetailScreen>
+  );
+}
