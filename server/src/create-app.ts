@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.ts';
@@ -15,6 +16,8 @@ export function createApp(dependencies: Dependencies, middleware: RequestHandler
   // No API response is cacheable, so hashing bodies for an ETag would be wasted work.
   app.set('etag', false);
   app.use(createRequestLogger(dependencies.logger), helmet(), ...middleware);
+  // For the offline catalog and exports. A list page is too small to gain from it.
+  app.use('/api', compression({ threshold: '32kb' }));
 
   app.use(PORTAL_PATH, createPortalRouter(dependencies));
   mountRoutes(app, routes, dependencies);
