@@ -1,9 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { changeOrderStatus, getNotificationPreferences, listNotifications } from '@/api/generated';
-import { endSession } from '@/api/sessionStore';
 import { runBackgroundSync } from '@/background/runBackgroundSync';
 import {
   addCustomer,
@@ -18,6 +17,15 @@ import { addCustomerMessage } from '@tests/support/chatFactories';
 import { startFaultProxy } from '@tests/support/faultProxy';
 import { createPushServices, waitForInstallation } from '@tests/support/pushServices';
 
+const BELL_NAME = /^Notifications/;
+
+function waitForBellCount(expected: number) {
+  return waitFor(() => {
+    const badge = within(screen.getByRole('button', { name: BELL_NAME })).queryByText(/^\d+$/);
+    expect(badge?.props.children ?? 0).toBe(expected);
+  });
+}
+
 async function launchWithPush(store: TestStore, path = '/') {
   const services = createPushServices();
   const showAlert = jest.spyOn(services.notificationTray, 'showAlert');
@@ -31,7 +39,7 @@ describe('the list', () => {
     const store = await createTestStore();
     const order = await addOrder(store);
     const app = await renderApp({ store, role: 'staff' });
-    await pressControl(/^Notifications, 1/);
+    await pressControl(BELL_NAME);
 
     await pressControl(/^New order SO-1001.*Unread$/);
 
@@ -44,26 +52,27 @@ describe('the list', () => {
     const store = await createTestStore();
     await Promise.all([addOrder(store), addOrder(store)]);
     const app = await renderApp({ store, role: 'staff' });
-    await pressControl(/^Notifications, 2/);
+    await waitForBellCount(2);
+    await pressControl(BELL_NAME);
 
     await pressControl('Mark all read');
 
     await screen.findByText("You're all caught up");
     await app.navigateBack();
-    expect(await screen.findByRole('button', { name: 'Notifications' })).toBeVisible();
+    await waitForBellCount(0);
   });
 });
 
 describe('alerts', () => {
   test('an order that is created and completed alerts once, and nothing follows sign-out', async () => {
     const store = await createTestStore();
-    const { services, showAlert } = await launchWithPush(store);
+    const { services, showAlert } = await launchWithPush(store, '/account');
     const { id } = await addOrder(store);
     await changeOrderStatus({ client: store.client, path: { id }, body: { status: 'completed' } });
     await waitFor(() => expect(showAlert).toHaveBeenCalled());
     await services.pushGateway.poll();
 
-    await act(() => endSession('requested'));
+    await pressControl('Sign out');
     await screen.findByLabelText('Store address');
     expect(services.notificationTray.getAlerts()).toEqual([]);
     await addOrder(store);
@@ -97,7 +106,7 @@ describe('alerts', () => {
     expect(await screen.findByText('Order SO-1001')).toBeVisible();
     await app.navigateBack();
     expect(app.getPathname()).toBe('/');
-    expect(await screen.findByRole('button', { name: 'Notifications' })).toBeVisible();
+    await waitForBellCount(0);
   });
 
   test('an open chat suppresses only its own alerts', async () => {
@@ -121,7 +130,7 @@ describe('alerts', () => {
     await addOrder(store);
     await services.pushGateway.poll();
 
-    expect(await screen.findByRole('button', { name: /^Notifications, 1/ })).toBeVisible();
+    await waitForBellCount(1);
     expect(showAlert).not.toHaveBeenCalled();
   });
 });
@@ -132,7 +141,7 @@ describe('permission', () => {
     await waitFor(() => expect(services.pushGateway.isRegistered()).toBe(true));
     expect(await services.pushGateway.getPermission()).toBe('undetermined');
 
-    await pressControl('Notifications');
+    await pressControl(BELL_NAME);
     await pressControl('Allow alerts');
 
     expect(await services.pushGateway.getPermission()).toBe('granted');
@@ -205,7 +214,7 @@ describe('the widget', () => {
     // The proxy forwards no socket, so only the trigger under test can refresh the widget.
     const proxy = await startFaultProxy(store);
     proxy.setFault('GET /socket.io/', 'holdRequest');
-    const { services } = await renderApp({ store: proxy.store });
+    const { services } = await renderApp({ store: proxy.store, path: '/account' });
     await waitFor(() => expect(services.homeWidget.getContent()?.headline).toBe('$11.00'));
     return { store, ...services };
   }
@@ -234,7 +243,7 @@ describe('the widget', () => {
   test('is cleared at once on sign-out', async () => {
     const { homeWidget } = await launchWithOrder();
 
-    await act(() => endSession('requested'));
+    await pressControl('Sign out');
     await screen.findByLabelText('Store address');
 
     expect(homeWidget.getContent()?.headline).toBe('Signed out');

@@ -28,9 +28,10 @@ const CAUSES: Record<NotificationType, (store: TestStore) => Promise<unknown>> =
   },
   async quote_expiring(store) {
     await addSentQuote(store, { expiresAt: getStoreDate(8) });
+    // Two days later the first reminder is due at any hour.
     await queryStoreDatabase(
       store,
-      `update quotes set expires_at = expires_at - 1, next_reminder_date = next_reminder_date - 1
+      `update quotes set expires_at = expires_at - 2, next_reminder_date = next_reminder_date - 2
        where store_id = $1`,
     );
     await runExpiryJob(store);

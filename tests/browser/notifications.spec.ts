@@ -8,7 +8,10 @@ test("a staff member hears of a colleague's order, opens it and turns such notif
   await app.open('/', { role: 'staff' });
   await addOrder(store);
 
-  await page.getByRole('button', { name: /^Notifications, 1/ }).click();
+  await page
+    .getByRole('button', { name: /^Notifications/ })
+    .filter({ hasText: '1' })
+    .click();
   await page.getByRole('button', { name: /^New order SO-1001.*Unread$/ }).click();
   await expect(page.getByText('Order SO-1001', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();

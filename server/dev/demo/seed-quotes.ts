@@ -121,5 +121,5 @@ async function seedQuote(demo: DemoStore, demoQuote: DemoQuote): Promise<void> {
 }
 
 async function runExpiryJob(demo: DemoStore, daysAgo: number): Promise<void> {
-  await expireStoreQuotes({ ...createPastContext(demo, 'owner', daysAgo, 0.02), user: null });
+  await expireStoreQuotes({ ...createPastContext(demo, 'owner', daysAgo, 8.02), user: null });
 }

@@ -12,9 +12,9 @@ function createOctoberStore() {
   return createTestStore({ now: '2026-10-01T15:00:00Z', timezone: 'America/Chicago' });
 }
 
-/** Runs the job twice at once, a minute after the store's midnight on `date`. */
-async function runJobOn(store: TestStore, date: string) {
-  store.setNow(`${date}T00:01:00-05:00`);
+/** Runs the job twice at once, at `time` in the store timezone. */
+async function runJobOn(store: TestStore, date: string, time = '08:01') {
+  store.setNow(`${date}T${time}:00-05:00`);
   await Promise.all([expireStoreQuotes(store.getContext()), expireStoreQuotes(store.getContext())]);
 }
 
@@ -38,7 +38,7 @@ describe('the expiry job', () => {
     const store = await createOctoberStore();
     const quote = await createQuote(store, { expiresAt: '2026-10-20' }, actions);
 
-    await runJobOn(store, '2026-10-21');
+    await runJobOn(store, '2026-10-21', '00:01');
 
     expect((await getQuote(store, quote)).status).toBe(status);
   });
@@ -84,6 +84,15 @@ describe('expiry reminders', () => {
     for (let day = 11; day <= 22; day++) await runJobOn(store, `2026-10-${day}`);
 
     expect(await listReminderDays(store)).toEqual([7, 1]);
+  });
+
+  it('wait for the morning', async () => {
+    const store = await createOctoberStore();
+    await createQuote(store, { expiresAt: '2026-10-20' }, ['send']);
+
+    await runJobOn(store, '2026-10-13', '07:46');
+
+    expect(await listReminderDays(store)).toEqual([]);
   });
 
   it('merge into one after downtime', async () => {

@@ -1,5 +1,6 @@
 import { and, eq, lt, lte } from 'drizzle-orm';
 import { countDaysBetween } from '../../calendar/dates.ts';
+import { getLocalHour } from '../../calendar/local-time.ts';
 import { type Context, getToday, type StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import { runInTransaction } from '../../db/transaction.ts';
@@ -12,6 +13,9 @@ import { isOpenQuote, matchExpiringQuotes } from './expiring-quotes.ts';
 import { getNextReminderDate } from './quote-rules.ts';
 import { setQuoteStatus } from './set-quote-status.ts';
 import { quotes } from './tables.ts';
+
+/** A day's reminders wait for this hour in the store timezone, so that no alert sounds at midnight. */
+const REMINDER_HOUR = 8;
 
 /** Runs `expireStoreQuotes` for every store, and returns the number of quotes that it expired. */
 export async function expireQuotes(context: Context): Promise<number> {
@@ -52,6 +56,7 @@ async function markExpiredQuotes(transaction: StoreContext): Promise<number> {
 async function sendDueReminders(transaction: StoreContext): Promise<void> {
   const { database, store } = transaction;
   const today = getToday(transaction);
+  const isDueBy = getLocalHour(transaction.now, store.timezone) < REMINDER_HOUR ? lt : lte;
   const dueQuotes = await database
     .select({
       quoteId: quotes.id,
@@ -61,7 +66,7 @@ async function sendDueReminders(transaction: StoreContext): Promise<void> {
     })
     .from(quotes)
     .innerJoin(customers, matchRecord(customers, quotes.storeId, quotes.customerId))
-    .where(and(matchExpiringQuotes(transaction), lte(quotes.nextReminderDate, today)))
+    .where(and(matchExpiringQuotes(transaction), isDueBy(quotes.nextReminderDate, today)))
     .for('no key update', { of: quotes });
 
   for (const { expiresAt, ...names } of dueQuotes) {
