@@ -88,6 +88,11 @@ module.exports = defineConfig([
           selector: "JSXAttribute[name.name='style'] > * > ArrowFunctionExpression",
           message: 'NativeWind drops a style function on phones. Use className with `active:`.',
         },
+        {
+          selector: 'Literal[value=/shrink grow/], TemplateElement[value.raw=/shrink grow/]',
+          message:
+            'Yoga gives a sole `shrink grow` child a basis of 0, so its row never wraps on phones. Use `flex-1` or `max-w-full grow`.',
+        },
       ],
     },
   },

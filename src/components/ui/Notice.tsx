@@ -37,7 +37,7 @@ export function Notice({ message, tone = 'info', title, icon, action }: NoticePr
           accessible
           role={tone === 'danger' ? 'alert' : undefined}
           aria-live="polite"
-          className="shrink grow basis-48"
+          className="max-w-full grow basis-48"
         >
           {title ? (
             <Text variant="label" weight="semibold" tone={tone}>

@@ -13,7 +13,7 @@ export function SplitLine({ children, trailing }: SplitLineProps): ReactElement 
   const isStacked = useIsLargeText();
   return (
     <View className={isStacked ? 'gap-1' : 'flex-row flex-wrap items-center gap-x-2 gap-y-0.5'}>
-      <View className={isStacked ? 'w-full' : 'shrink grow basis-20'}>{children}</View>
+      <View className={isStacked ? 'w-full' : 'max-w-full grow basis-20'}>{children}</View>
       {trailing ? <View className="max-w-full items-start">{trailing}</View> : null}
     </View>
   );

@@ -16,7 +16,7 @@ interface RowFrameProps {
 export function RowFrame({ children, pressableProps, controls }: RowFrameProps): ReactElement {
   // `controls` move to a second line when they would leave the content less than its basis.
   const basisClassName = useIsLargeText() ? 'basis-64' : 'basis-40';
-  const contentClassName = `min-h-12 shrink grow flex-row items-center gap-3 px-3.5 py-[11px] ${basisClassName}`;
+  const contentClassName = `min-h-12 max-w-full grow flex-row items-center gap-3 px-3.5 py-[11px] ${basisClassName}`;
   const opacityClassName = pressableProps?.disabled ? 'opacity-60' : 'opacity-100';
   return (
     <View className="flex-row flex-wrap justify-end">
