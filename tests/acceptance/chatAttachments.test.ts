@@ -1,22 +1,10 @@
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { addCustomer, createTestStore, pressControl, renderApp } from '@tests/support';
 import { generateCameraPhoto, getStoredMessages } from '@tests/support/chatFactories';
+import { createLocalFile } from '@tests/support/localFiles';
 
 const MEGABYTE = 1024 * 1024;
-const fileDirectory = mkdtempSync(path.join(tmpdir(), 'tillside-attachments-'));
-
-afterAll(() => rmSync(fileDirectory, { recursive: true }));
-
-function createLocalFile(name: string, content = Buffer.from('Sizes'), mimeType = 'text/plain') {
-  const filePath = path.join(fileDirectory, name);
-  writeFileSync(filePath, content);
-  return { uri: `file://${filePath}`, name, mimeType, bytes: content.length };
-}
 
 async function openThread() {
   const store = await createTestStore();

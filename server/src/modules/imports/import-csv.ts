@@ -8,6 +8,7 @@ import { ApiError } from '../../http/api-error.ts';
 import { createFileSizeError } from '../../http/multipart.ts';
 import { runImportSync } from '../external-records/run-import-sync.ts';
 import { getImportRun } from './get-import-run.ts';
+import { runWithinCapacity } from './import-capacity.ts';
 import { runWithImportLock } from './import-locks.ts';
 import { createEmptyReport } from './import-report.ts';
 import { IMPORTERS } from './importers.ts';
@@ -24,17 +25,25 @@ export async function importCsv(context: StoreContext, request: ImportRequest): 
   if (request.file.size > MAX_IMPORT_BYTES) throw createFileSizeError(MAX_IMPORT_BYTES);
   const { id = randomUUID() } = request;
 
-  await runWithImportLock(context, id, async () => {
-    if (!(await startRun(context, id, request))) return;
-    try {
-      await executeRun(context, id, request);
-    } catch (error) {
-      if (!(error instanceof RejectionError)) throw error;
-      const report = { ...createEmptyReport(), fileRejection: error.rejection };
-      await saveRun(context, id, { status: 'rejected', report });
-    }
-  });
+  await runWithinCapacity(request.file.size, () =>
+    runWithImportLock(context, id, () => processRequest(context, id, request)),
+  );
   return getImportRun(context, id);
+}
+
+async function processRequest(
+  context: StoreContext,
+  id: string,
+  request: ImportRequest,
+): Promise<void> {
+  if (!(await startRun(context, id, request))) return;
+  try {
+    await executeRun(context, id, request);
+  } catch (error) {
+    if (!(error instanceof RejectionError)) throw error;
+    const report = { ...createEmptyReport(), fileRejection: error.rejection };
+    await saveRun(context, id, { status: 'rejected', report });
+  }
 }
 
 /** Returns false for the replay of a finished run. An interrupted run starts again. */

@@ -32,7 +32,8 @@ export const REASON_MESSAGES = {
   currency_mismatch: "not the store's currency",
   duplicate: 'an earlier row has the same record',
   duplicate_payment: 'an earlier row has the same payment; give each its own Payment ID',
-  similar_payment: 'the payer has a recorded payment of this amount near this date; name the order',
+  similar_payment:
+    'the payer has a similar payment; remove the row, or add its order and Payment ID',
   conflicting_value: 'an earlier row of the same order has another value',
   line_total: "the column holds line totals instead of the order's total",
   too_many_lines: 'the line count of the order exceeds this limit',

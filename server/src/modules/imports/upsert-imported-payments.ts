@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, like, ne, or, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { StoreContext } from '../../context.ts';
 import { matchRecords } from '../../db/expressions.ts';
@@ -9,51 +9,66 @@ import { createFieldError } from '../external-records/record-assertions.ts';
 import type { ExternalPayment } from '../external-records/schemas.ts';
 import { upsertPayments } from '../external-records/upsert-payments.ts';
 import { payments } from '../payments/tables.ts';
+import { DERIVED_ID_PREFIX } from './layouts/tillside-payments.ts';
 
 const SIMILAR_PAYMENT_DAYS = 60;
 
-/**
- * Rejects a new payment that names no order if it may be money that is already recorded: the payer
- * has one of the same amount, from a paid order or from the app, within `SIMILAR_PAYMENT_DAYS`.
- */
+const recorded = alias(payments, 'recorded');
+const isSimilarPayment = and(
+  eq(recorded.storeId, payments.storeId),
+  eq(recorded.customerId, payments.customerId),
+  eq(recorded.amount, payments.amount),
+  ne(recorded.id, payments.id),
+  isNull(recorded.voidedAt),
+  sql`abs(${recorded.receivedDate} - ${payments.receivedDate}) <= ${SIMILAR_PAYMENT_DAYS}`,
+);
+/** A derived id changes when its row is edited, so it does not prove that two payments differ. */
+const hasDerivedId = or(
+  like(payments.externalId, `${DERIVED_ID_PREFIX}%`),
+  like(recorded.externalId, `${DERIVED_ID_PREFIX}%`),
+);
+/** A payment without an external id comes from a paid order or from the app. */
+const mayBeSameWithoutOrder = or(
+  isNull(recorded.externalId),
+  and(hasDerivedId, eq(recorded.receivedDate, payments.receivedDate)),
+);
+
+/** Rejects a new payment that leaves money unapplied and may repeat a recorded payment. */
 export async function upsertImportedPayments(
   sync: ExternalSync,
   records: ExternalPayment[],
 ): Promise<UpsertResult[]> {
   const results = await upsertPayments(sync, records);
-  const unassignedIds = records.flatMap((record, index) => {
-    const result = results[index];
-    return result?.outcome === 'created' && !hasOrderReference(record) ? (result.id ?? []) : [];
-  });
-  const similarIds = await findIdsWithSimilarPayment(sync.transaction, unassignedIds);
-  sync.rejectedCount += similarIds.size;
+  const rejectedIds = new Set<string>();
+  for (const namesOrder of [true, false]) {
+    const createdIds = records.flatMap((record, index) => {
+      const result = results[index];
+      return result?.outcome === 'created' && hasOrderReference(record) === namesOrder
+        ? (result.id ?? [])
+        : [];
+    });
+    for (const id of await findPossibleDuplicates(sync.transaction, createdIds, { namesOrder }))
+      rejectedIds.add(id);
+  }
+
+  sync.rejectedCount += rejectedIds.size;
   return results.map((result) => {
-    if (result.outcome !== 'created' || !similarIds.has(result.id ?? '')) return result;
+    if (result.outcome !== 'created' || !rejectedIds.has(result.id ?? '')) return result;
     const message = 'the payer has a recorded payment of the same amount';
     return { outcome: 'rejected', error: createFieldError('invalid_input', 'amount', message) };
   });
 }
 
-async function findIdsWithSimilarPayment(
+async function findPossibleDuplicates(
   { database, store }: StoreContext,
   paymentIds: string[],
-): Promise<Set<string>> {
-  if (paymentIds.length === 0) return new Set();
-  const recorded = alias(payments, 'recorded');
+  { namesOrder }: { namesOrder: boolean },
+): Promise<string[]> {
+  if (paymentIds.length === 0) return [];
   const rows = await database
     .selectDistinct({ id: payments.id })
     .from(payments)
-    .innerJoin(
-      recorded,
-      and(
-        eq(recorded.storeId, payments.storeId),
-        eq(recorded.customerId, payments.customerId),
-        eq(recorded.amount, payments.amount),
-        isNull(recorded.externalId),
-        isNull(recorded.voidedAt),
-        sql`abs(${recorded.receivedDate} - ${payments.receivedDate}) <= ${SIMILAR_PAYMENT_DAYS}`,
-      ),
-    )
-    .where(matchRecords(payments, store.id, paymentIds));
-  return new Set(rows.map(({ id }) => id));
+    .innerJoin(recorded, and(isSimilarPayment, namesOrder ? hasDerivedId : mayBeSameWithoutOrder))
+    .where(and(matchRecords(payments, store.id, paymentIds), gt(payments.unapplied, 0)));
+  return rows.map(({ id }) => id);
 }

@@ -53,6 +53,18 @@ test.each([
   expect(run.rejections).toMatchObject([{ reason, row, column }]);
 });
 
+test('the rows of an order may differ in whitespace', async () => {
+  const { previewFile } = await createImportStore();
+
+  const run = await previewFile('orders', [
+    HEADER,
+    'A-1,31 Jan 2025,DRL,1,50,,,',
+    'A-1,31\u00a0Jan 2025,SAW,1,5,,,',
+  ]);
+
+  expect(run).toMatchObject({ createdCount: 1, totalAmount: 5500 });
+});
+
 test("an order without an id cannot repeat a storefront order's number", async () => {
   const { previewFile, syncOrder } = await createImportStore();
   await syncOrder({ number: '#5001' });

@@ -38,6 +38,18 @@ test("a payment without an order that may be a paid order's money is rejected", 
   expect(run.rejections).toMatchObject([{ row: 2, column: 'Amount', reason: 'similar_payment' }]);
 });
 
+test.each([
+  ['2025-01-31,100.00,A-1,,', '2025-02-01,100.00,A-1,,'],
+  ['2025-06-02,5.00,,ada@example.com,', '2025-06-02 14:30,5.00,,ada@example.com,'],
+])('the imported row "%s" is not counted again as "%s"', async (row, editedRow) => {
+  const { importFile, previewFile } = await createStoreWithOrder('Paid');
+  await importFile('payments', [HEADER, row]);
+
+  const run = await previewFile('payments', [HEADER, editedRow]);
+
+  expect(run.rejections).toMatchObject([{ row: 2, reason: 'similar_payment' }]);
+});
+
 test('payments without ids are recognized in another row order and spelling', async () => {
   const { store, importFile } = await createStoreWithOrder('Unpaid');
   await importFile('payments', [

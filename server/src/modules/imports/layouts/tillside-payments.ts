@@ -2,6 +2,8 @@ import { hashText } from '../../external-records/external-versions.ts';
 import { type Cells, type Column, defineLayout, type RecordInput } from './layout.ts';
 import { BUYER_COLUMNS, CURRENCY_COLUMN, readBuyer } from './shared-columns.ts';
 
+export const DERIVED_ID_PREFIX = 'csv:';
+
 const columns = {
   receivedAt: {
     headers: ['Date', 'Payment date', 'Received at'],
@@ -44,10 +46,10 @@ function readPayment(cells: Cells<keyof typeof columns>): RecordInput {
   const payer =
     orderNumber ?? orderExternalId ?? cells.getText('email') ?? cells.getIdentifier('customerId');
   // Parsed values, so that the id depends neither on the row's position nor on its spelling.
-  const contentId = `csv:${hashText(JSON.stringify([payer, receivedAt, amount, reference]).toLowerCase())}`;
+  const content = JSON.stringify([payer, receivedAt, amount, reference]).toLowerCase();
   return {
     ...identity,
-    externalId: cells.getIdentifier('externalId') ?? contentId,
+    externalId: cells.getIdentifier('externalId') ?? DERIVED_ID_PREFIX + hashText(content),
     customer: readBuyer(cells),
     currency: cells.getCurrency(),
     method: cells.getText('method'),

@@ -28,6 +28,10 @@ export interface CellSource {
   store: Store;
 }
 
+function collapseWhitespace(text: string): string {
+  return text.replaceAll(/\s+/g, ' ');
+}
+
 export class CellReader implements Cells {
   private unpackedRows: string[][] | undefined;
 
@@ -68,13 +72,17 @@ export class CellReader implements Cells {
   getMultilineText(key: string): string | undefined {
     const values = this.listValues(key);
     const text = values.find(Boolean);
-    const conflictIndex = values.findIndex((value) => value !== '' && value !== text);
+    if (text === undefined) return undefined;
+    const conflictIndex = values.findIndex(
+      (value) => value !== '' && collapseWhitespace(value) !== collapseWhitespace(text),
+    );
     if (conflictIndex >= 0) throw this.createError('conflicting_value', key, conflictIndex);
     return text;
   }
 
   getText(key: string): string | undefined {
-    return this.getMultilineText(key)?.replaceAll(/\s+/g, ' ');
+    const text = this.getMultilineText(key);
+    return text && collapseWhitespace(text);
   }
 
   getIdentifier(key: string): string | undefined {

@@ -4,8 +4,7 @@ import { LAYOUTS } from '../layouts/all-layouts.ts';
 import { normalizeKeyword } from '../layouts/layout.ts';
 
 const MAX_SEARCHED_ROW_COUNT = 30;
-// A quote after a space only opens a quoted field if the space is part of the delimiter.
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const KNOWN_HEADERS = new Set(LAYOUTS.flatMap(({ keysByHeader }) => [...keysByHeader.keys()]));
 
 export interface HeaderRow {
@@ -19,7 +18,7 @@ export interface HeaderRow {
  * one whose column count the most rows share wins, and then the first.
  */
 export function findHeaderRow(leadingText: string): HeaderRow | undefined {
-  const candidates = DELIMITERS.flatMap((delimiter) => {
+  const candidates = listDelimiters(leadingText).flatMap((delimiter) => {
     const options = { delimiter, newline: '\n', preview: MAX_SEARCHED_ROW_COUNT } as const;
     const rows = Papa.parse<string[]>(leadingText, options).data;
     return rows.map((fields, index) => {
@@ -36,4 +35,12 @@ export function findHeaderRow(leadingText: string): HeaderRow | undefined {
     });
   });
   return maxBy(candidates, ({ score }) => score);
+}
+
+/** A quote after a space opens a quoted field only if that space is part of the delimiter. */
+function listDelimiters(text: string): string[] {
+  return DELIMITERS.flatMap((delimiter) => {
+    const hasSpacedQuotes = text.includes(`${delimiter} "`) && !text.includes(`${delimiter}"`);
+    return hasSpacedQuotes ? [`${delimiter} `, delimiter] : [delimiter];
+  });
 }

@@ -15,6 +15,7 @@ test.each([
     'other headers in another order',
     'UNIT_PRICE,product name ,sku\n"$1,189.50","Drill, 18V",DRL\n24 USD,Säge,SAW',
   ],
+  ['a space before unquoted fields', 'SKU, Name, Price\nDRL,"Drill, 18V", 1189.50\nSAW, Säge, 24'],
   ['title rows', `sep=,\nProducts, January\n\n${CLEAN_FILE}`],
   ['empty rows', `${CLEAN_FILE.replace('\nSAW', '\n\n  \nSAW')},,\n\n`],
   ['a trailing separator', CLEAN_FILE.replaceAll('\n', ',\n')],

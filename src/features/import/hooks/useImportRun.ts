@@ -1,0 +1,111 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+
+import { invalidateServerData, toApiError } from '@/api';
+import type { ImportRun } from '@/api/generated';
+import { getImportOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { useFeedback } from '@/components/ui';
+import { useSession } from '@/features/auth';
+import { useServices } from '@/services';
+
+import { uploadImportFile, type ImportRequest } from '../uploadImportFile';
+
+export const POLL_INTERVAL_MS = 1000;
+/** The server registers a run shortly after the last byte, so an earlier 404 proves nothing. */
+const REGISTRATION_DELAY_MS = 3000;
+
+export type ImportState =
+  | { step: 'uploading' | 'running' | 'reconnecting'; progress: number }
+  | { step: 'failed'; error: Error }
+  | { step: 'finished'; run: ImportRun };
+
+interface ImportControls {
+  /** Undefined until `startRun`, and after `resetRun`. */
+  request: ImportRequest | undefined;
+  state: ImportState;
+  startRun: (request: ImportRequest) => void;
+  resetRun: () => void;
+}
+
+/** A 4xx means that no run started, except `invalid_file`, whose run holds the rejections. */
+function mayHaveRun(uploadError: Error): boolean {
+  const { status, code } = toApiError(uploadError);
+  return status === null || status >= 500 || code === 'invalid_file';
+}
+
+function isFinished(run: ImportRun | undefined): boolean {
+  return run !== undefined && run.status !== 'running';
+}
+
+/** Polls the run by its id, for its progress and for its result if the upload's response is lost. */
+export function useImportRun(): ImportControls {
+  const { baseUrl } = useSession();
+  const { uploader } = useServices();
+  const [sentFraction, setSentFraction] = useState(0);
+  const [failedAt, setFailedAt] = useState(Infinity);
+  const controllerRef = useRef<AbortController>(null);
+
+  const upload = useMutation({
+    mutationFn: (request: ImportRequest & { id: string; signal: AbortSignal }) =>
+      uploadImportFile(uploader, baseUrl, { ...request, onProgress: setSentFraction }),
+  });
+
+  function hasNoRun(poll: { error: unknown; errorUpdatedAt: number }): boolean {
+    if (!upload.error) return false;
+    const isNotFound = toApiError(poll.error).status === 404;
+    return (
+      !mayHaveRun(upload.error) ||
+      (isNotFound && poll.errorUpdatedAt > failedAt + REGISTRATION_DELAY_MS)
+    );
+  }
+
+  const isAwaitingResult = upload.isError || (upload.isPending && sentFraction >= 1);
+  const poll = useQuery({
+    ...getImportOptions({ path: { id: upload.variables?.id ?? '' } }),
+    enabled: ({ state }) => isAwaitingResult && !isFinished(state.data) && !hasNoRun(state),
+    refetchInterval: POLL_INTERVAL_MS,
+    retry: false,
+    gcTime: 0,
+    meta: { persist: false },
+  });
+  const run = upload.data ?? poll.data;
+  useSuccessFeedback(run?.status === 'imported');
+
+  function getState(): ImportState {
+    if (run && isFinished(run)) return { step: 'finished', run };
+    if (upload.error && hasNoRun(poll)) return { step: 'failed', error: upload.error };
+    if (!isAwaitingResult) return { step: 'uploading', progress: sentFraction };
+    const isDisconnected =
+      upload.isError && (poll.isPaused || poll.errorUpdatedAt > poll.dataUpdatedAt);
+    return { step: isDisconnected ? 'reconnecting' : 'running', progress: run?.progress ?? 0 };
+  }
+
+  return {
+    request: upload.variables,
+    state: getState(),
+    startRun: (request) => {
+      controllerRef.current = new AbortController();
+      setSentFraction(0);
+      setFailedAt(Infinity);
+      upload.mutate(
+        { ...request, id: randomUUID(), signal: controllerRef.current.signal },
+        { onError: () => setFailedAt(Date.now()) },
+      );
+    },
+    resetRun: () => {
+      upload.reset();
+      controllerRef.current?.abort();
+    },
+  };
+}
+
+function useSuccessFeedback(isImported: boolean): void {
+  const queryClient = useQueryClient();
+  const { showSuccess } = useFeedback();
+  useEffect(() => {
+    if (!isImported) return;
+    showSuccess('File imported');
+    void invalidateServerData(queryClient);
+  }, [isImported, queryClient, showSuccess]);
+}
