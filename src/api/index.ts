@@ -16,7 +16,12 @@ export { useClientId } from './hooks/useClientId';
 export { useErrorFeedback, type ErrorFeedbackOptions } from './hooks/useErrorFeedback';
 export { useIsLaunchComplete } from './hooks/useIsLaunchComplete';
 export { useIsOnline, useOfflineReason } from './hooks/useIsOnline';
-export { usePagedList, type PagedList, type QueryState } from './hooks/usePagedList';
+export {
+  fetchPagedList,
+  usePagedList,
+  type PagedList,
+  type QueryState,
+} from './hooks/usePagedList';
 export { invalidateServerData } from './queryClient';
 export { QueryProvider } from './QueryProvider';
 export { refreshQueries } from './refreshQueries';

@@ -27,8 +27,13 @@ export function FormatProvider({
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
 }
 
+/** Returns null where there is no store: while signed out, and inside a portal. */
+export function useOptionalFormatters(): Formatters | null {
+  return useContext(FormattersContext);
+}
+
 export function useFormatters(): Formatters {
-  const formatters = useContext(FormattersContext);
+  const formatters = useOptionalFormatters();
   if (!formatters) throw new Error('useFormatters requires a FormatProvider ancestor');
   return formatters;
 }

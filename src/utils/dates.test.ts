@@ -85,3 +85,10 @@ test('adding months clamps to the end of a shorter month', () => {
 test('the day count is negative for an earlier date', () => {
   expect(countDaysBetween('2026-03-09', '2026-03-07')).toBe(-2);
 });
+
+test.each([
+  ['2026-10-01', '2026-10-31', 'Oct 1 – Oct 22'],
+  ['2026-09-01', '2026-09-30', 'Sep 1 – Sep 30'],
+])('the elapsed range of %s to %s is %s', (from, to, expectedText) => {
+  expect(chicago.formatElapsedRange(from, to)).toBe(expectedText);
+});

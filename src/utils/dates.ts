@@ -96,3 +96,13 @@ export function formatDateRange(from: CalendarDate, to: CalendarDate, format: Da
   const fields = isYearImplied ? MONTH_AND_DAY : FULL_DATE;
   return `${formatDateFields(from, fields, format)} – ${formatDateFields(to, fields, format)}`;
 }
+
+/** Like `formatDateRange`, but a period that contains today ends today. */
+export function formatElapsedRange(
+  from: CalendarDate,
+  to: CalendarDate,
+  format: DateFormat,
+): string {
+  const today = getToday(format.timezone);
+  return formatDateRange(from, from <= today && today < to ? today : to, format);
+}

@@ -19,6 +19,7 @@ export interface Formatters {
   formatFullDate: (value: Instant) => string;
   formatDateFields: (value: Instant, fields: Intl.DateTimeFormatOptions) => string;
   formatDateRange: (from: CalendarDate, to: CalendarDate) => string;
+  formatElapsedRange: (from: CalendarDate, to: CalendarDate) => string;
   formatRelativeDays: (value: Instant) => string;
   formatTime: (instant: Instant) => string;
   formatDateTime: (instant: Instant) => string;
@@ -42,6 +43,7 @@ export function createFormatters(format: money.MoneyFormat & dates.DateFormat): 
     formatFullDate: (value) => dates.formatFullDate(value, format),
     formatDateFields: (value, fields) => dates.formatDateFields(value, fields, format),
     formatDateRange: (from, to) => dates.formatDateRange(from, to, format),
+    formatElapsedRange: (from, to) => dates.formatElapsedRange(from, to, format),
     formatRelativeDays: (value) => dates.formatRelativeDays(value, format),
     formatTime: (instant) => dates.formatTime(instant, format),
     formatDateTime: (instant) => dates.formatDateTime(instant, format),

@@ -1,6 +1,6 @@
 export { addCalendarDays, addCalendarMonths, countDaysBetween } from './calendarDates';
 export type { CalendarDate, Instant } from './calendarDates';
-export { FormatProvider, useFormatters } from './FormatProvider';
+export { FormatProvider, useFormatters, useOptionalFormatters } from './FormatProvider';
 export { createFormatters, type Formatters } from './formatters';
 export {
   deviceLocale,

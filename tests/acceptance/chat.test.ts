@@ -72,7 +72,7 @@ test("the thread links to the customer's latest order", async () => {
   const order = await addOrder(store, { customerId: customer.id });
   const app = await renderApp({ store, path });
 
-  await pressControl(/^Order SO-1001.*\$11\.00.*Latest order.*Unpaid/);
+  await pressControl(/^Latest order SO-1001.*\$11\.00.*Unpaid/);
 
   expect(app.getPathname()).toBe(`/orders/${order.id}`);
 });

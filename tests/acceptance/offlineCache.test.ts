@@ -40,12 +40,23 @@ describe('without a network', () => {
     expect(screen.getAllByText(/^You're offline/)[0]).toBeVisible();
   });
 
+  test('the Orders tab lists orders although it was never opened', async () => {
+    const { store } = await createStoreWithOrder();
+    const app = await renderApp({ store });
+    await waitUntilCached('listOrders');
+    await app.setConnected(false);
+
+    await app.restart('/orders');
+
+    expect(await screen.findByText(ORDER_ROW)).toBeVisible();
+  });
+
   test('a screen that was never cached says so, and loads on reconnect', async () => {
     const { store } = await createStoreWithOrder();
     const app = await renderApp({ store, path: '/unsent' });
     await app.setConnected(false);
 
-    await app.restart('/orders');
+    await app.restart('/orders?status=unpaid');
     expect(await screen.findByText('Not available offline')).toBeVisible();
 
     await app.setConnected(true);

@@ -68,6 +68,18 @@ describe('order detail', () => {
     expect(screen.getByLabelText(/^Status: Processing/)).toBeVisible();
   });
 
+  test('staff process and complete an order with one press each', async () => {
+    const store = await createTestStore();
+    const order = await addOrder(store);
+    await renderApp({ store, role: 'staff', path: `/orders/${order.id}` });
+
+    await pressControl('Process order');
+    await pressControl('Complete order');
+
+    expect(await screen.findByLabelText(/^Status: Completed/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Reorder' })).toBeVisible();
+  });
+
   test('cancelling a paid order first names the payment that it releases', async () => {
     const store = await createTestStore();
     const order = await addOrder(store);

@@ -79,6 +79,16 @@ test('an unassigned payment needs attention and opens the filtered payments', as
   expect(app.getSearchParams()).toMatchObject({ view: 'payments', filter: 'unassigned' });
 });
 
+test('staff are not asked to assign a payment', async () => {
+  const store = await createTestStore();
+  await addOrder(store);
+  await addPayment(store);
+
+  await renderApp({ store, role: 'staff' });
+
+  expect(await screen.findByText("You're all caught up")).toBeVisible();
+});
+
 test.each(['New order', 'New quote', 'New customer'])(
   'the "+" sheet starts a %s',
   async (title) => {

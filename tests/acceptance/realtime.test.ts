@@ -60,6 +60,26 @@ test('changes that were missed while disconnected appear after reconnecting', as
   expect(await screen.findByText(/SO-1001/)).toBeVisible();
 });
 
+test("a change between the launch's fetch and the first connection appears", async () => {
+  const store = await createTestStore();
+  const services = createTestServices();
+  const openSocket = jest.fn((baseUrl: string, accessToken: string) =>
+    services.socketService.openSocket(baseUrl, accessToken).disconnect(),
+  );
+  await renderApp({
+    store,
+    path: '/orders',
+    services: { ...services, socketService: { openSocket } },
+  });
+  await screen.findByText('No orders yet');
+  await waitFor(() => expect(openSocket).toHaveBeenCalled());
+  await addOrder(store);
+
+  openSocket.mock.results[0]?.value.connect();
+
+  expect(await screen.findByText(/SO-1001/)).toBeVisible();
+});
+
 test('an idle app returns to sign-in when its session is revoked', async () => {
   const { store } = await openOrders();
 

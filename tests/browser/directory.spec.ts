@@ -3,7 +3,7 @@ import { expect, test } from '@tests/support/browser';
 test('a new customer with a new company is found by their phone number', async ({ app, page }) => {
   await app.open('/customers');
   await page.getByRole('button', { name: 'New customer' }).click();
-  await page.getByLabel('Name').fill('Łódź Steel');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Łódź Steel');
   await page.getByLabel('Phone').fill('123 45 678');
   await page.getByRole('button', { name: /^Company/ }).click();
   await page.getByRole('button', { name: 'New company' }).click();

@@ -16,8 +16,8 @@ export interface ErrorFeedbackOptions<Values extends FieldValues> {
 }
 
 const COMMON_FIELD_MESSAGES: FieldMessages = {
-  email: 'Enter a valid e-mail.',
-  phone: 'Enter a valid phone number.',
+  email: 'Enter a valid e-mail',
+  phone: 'Enter a valid phone number',
 };
 
 /** Returns a function that shows a failed write under its form fields, or else in a snackbar. */

@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
+  type QueryClient,
   type QueryKey,
   type UseInfiniteQueryOptions,
 } from '@tanstack/react-query';
@@ -37,19 +38,43 @@ interface PagedListOptions {
   keepPreviousItems?: boolean;
 }
 
+type GeneratedOptions<ListPage, Failure, Key extends QueryKey, PageParam> = Pick<
+  UseInfiniteQueryOptions<ListPage, Failure, InfiniteData<ListPage>, Key, PageParam>,
+  'queryKey' | 'queryFn'
+>;
+
+function getPagingOptions<PageParam>(): {
+  initialPageParam: PageParam;
+  getNextPageParam: (page: Page) => PageParam | null;
+} {
+  return {
+    // The generated query function takes a cursor, or an object of overrides for the request.
+    initialPageParam: {} as PageParam,
+    getNextPageParam: (page) => page.nextCursor as PageParam | null,
+  };
+}
+
+/** Fills the cache that `usePagedList` reads, unless it is fresh. */
+export async function fetchPagedList<
+  ListPage extends Page,
+  Failure,
+  Key extends QueryKey,
+  PageParam,
+>(
+  queryClient: QueryClient,
+  generatedOptions: GeneratedOptions<ListPage, Failure, Key, PageParam>,
+): Promise<void> {
+  await queryClient.infiniteQuery({ ...generatedOptions, ...getPagingOptions<PageParam>() });
+}
+
 /** Reads a keyset-paged list through its generated `...InfiniteOptions`. */
 export function usePagedList<ListPage extends Page, Failure, Key extends QueryKey, PageParam>(
-  generatedOptions: Pick<
-    UseInfiniteQueryOptions<ListPage, Failure, InfiniteData<ListPage>, Key, PageParam>,
-    'queryKey' | 'queryFn'
-  >,
+  generatedOptions: GeneratedOptions<ListPage, Failure, Key, PageParam>,
   { enabled = true, keepPreviousItems = false }: PagedListOptions = {},
 ): PagedList<ListPage['items'][number], ListPage> {
   const query = useInfiniteQuery({
     ...generatedOptions,
-    // The generated query function takes a cursor, or an object of overrides for the request.
-    initialPageParam: {} as PageParam,
-    getNextPageParam: (page) => page.nextCursor as PageParam | null,
+    ...getPagingOptions<PageParam>(),
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
     enabled,
   });

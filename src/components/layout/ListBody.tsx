@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from './ListCell';
 import { PagingFooter, type Paging } from './PagingFooter';
 import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { useBodyProps, type BodyOptions } from './useBodyProps';
@@ -58,6 +59,7 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactElement {
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         onEndReached={loadNextPage}
         onEndReachedThreshold={1}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponent={
           // The empty last child turns the gap into a bottom margin only when `header` renders a view.

@@ -19,7 +19,7 @@ export interface IconButtonProps {
   variant?: keyof typeof APPEARANCES;
   tone?: ContentTone;
   disabled?: boolean;
-  /** Not announced: include the count in `accessibilityLabel`. */
+  /** The number of unread items. It is appended to `accessibilityLabel`. */
   badgeCount?: number;
 }
 
@@ -36,7 +36,9 @@ export function IconButton({
   return (
     <Pressable
       role="button"
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={
+        badgeCount > 0 ? `${accessibilityLabel}, ${badgeCount} unread` : accessibilityLabel
+      }
       disabled={disabled}
       onPress={() => onPress()}
       className={`h-11 w-11 items-center justify-center active:opacity-50 ${disabled ? 'opacity-40' : 'opacity-100'}`}

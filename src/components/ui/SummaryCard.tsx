@@ -7,7 +7,7 @@ import { useFormatters } from '@/utils';
 
 import { Icon, type IconName } from './Icon';
 import { Money } from './Money';
-import { joinLabelParts } from './rows/joinLabelParts';
+import { useRowLabel } from './rows/useRowLabel';
 import { Text } from './Text';
 import { estimateTextWidth } from './textWidth';
 
@@ -31,7 +31,7 @@ interface MetricTileProps extends SummaryMetric {
 
 function MetricTile(props: MetricTileProps): ReactElement {
   const { icon, label, amount, caption, onPress, amountWidth, isFullWidth } = props;
-  const accessibilityLabel = joinLabelParts(label, useFormatters().formatMoney(amount), caption);
+  const accessibilityLabel = useRowLabel(label, useFormatters().formatMoney(amount), caption);
   const className = `grow rounded-control bg-primary-strong px-3 py-2.5 ${isFullWidth ? 'w-full' : 'w-2/5'}`;
   const content = (
     <>

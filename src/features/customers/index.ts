@@ -1,3 +1,5 @@
+export { CustomerActionBar } from './components/CustomerActionBar';
+export { ContactCard } from './components/CustomerCards';
 export { CompanyContactsScreen } from './screens/CompanyContactsScreen';
 export { CompanyScreen } from './screens/CompanyScreen';
 export { CustomerScreen } from './screens/CustomerScreen';

@@ -11,7 +11,6 @@ export class RealtimeConnection {
   private socket: RealtimeSocket | null = null;
   private attempt: AbortController | null = null;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private attemptCount = 0;
   private failureCount = 0;
 
   constructor(private readonly openSocket: (accessToken: string) => RealtimeSocket) {}
@@ -42,7 +41,6 @@ export class RealtimeConnection {
     this.stop();
     this.attempt = new AbortController();
     const { signal } = this.attempt;
-    const isReconnection = this.attemptCount++ > 0;
     const accessToken = await getAccessToken().catch(() => null);
     if (signal.aborted) return;
     if (accessToken === null) return this.scheduleRetry();
@@ -51,7 +49,7 @@ export class RealtimeConnection {
       .onAny((name: string, payload: unknown) => this.events.dispatch(name, payload))
       .on('connect', () => {
         this.failureCount = 0;
-        this.events.dispatch('connect', { isReconnection });
+        this.events.dispatch('connect');
       })
       .on('disconnect', () => this.scheduleRetry())
       .on('connect_error', (error) => {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { zConversationUnread, zMessage, zMessageState } from '@/api/generated/zod.gen';
 
 const payloadsSchema = z.object({
-  connect: z.object({ isReconnection: z.boolean() }),
+  connect: z.unknown(),
   'message:new': zMessage,
   'message:state': zMessageState,
   'conversation:unread': zConversationUnread,
@@ -34,7 +34,7 @@ export class SocketEvents {
     return () => void this.handlers.delete(handleEvent);
   }
 
-  dispatch(name: string, payload: unknown): void {
+  dispatch(name: string, payload?: unknown): void {
     for (const handleEvent of [...this.handlers]) handleEvent(name, payload);
   }
 }

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Icon, type IconName } from '../Icon';
-import { joinLabelParts } from './joinLabelParts';
 import { RowContent, type RowContentProps } from './RowContent';
 import { RowFrame } from './RowFrame';
+import { useRowLabel } from './useRowLabel';
 
 type ChoiceRole = 'radio' | 'checkbox';
 
@@ -22,13 +22,14 @@ interface ChoiceRowProps extends RowContentProps {
 function ChoiceRow(props: ChoiceRowProps & { role: ChoiceRole }): ReactElement {
   const { role, checked, onPress, disabled, controls, ...content } = props;
   const icons = CHOICE_ICONS[role];
+  const accessibilityLabel = useRowLabel(content.title, content.subtitle, content.trailing);
   return (
     <RowFrame
       controls={controls}
       pressableProps={{
         role,
         'aria-checked': checked,
-        accessibilityLabel: joinLabelParts(content.title, content.subtitle, content.trailing),
+        accessibilityLabel,
         disabled,
         onPress: () => onPress(),
       }}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useIsLargeText } from '@/hooks';
 import type { Tone } from '@/theme';
@@ -7,13 +7,16 @@ import { useFormatters } from '@/utils';
 
 import { Badge, type BadgeProps } from '../Badge';
 import { Card } from '../Card';
-import type { IconName } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { MetadataText } from '../MetadataText';
 import { Money } from '../Money';
 import { SplitLine } from '../SplitLine';
 import { Text } from '../Text';
-import { joinLabelParts } from './joinLabelParts';
+import { useRowLabel } from './useRowLabel';
+
+// In a narrower window the icon tile would make most titles and metadata wrap.
+const MIN_WINDOW_WIDTH_FOR_TILE = 360;
 
 export interface RecordRowProps {
   title: string;
@@ -43,8 +46,10 @@ export function RecordRow(props: RecordRowProps): ReactElement {
   const { titleTrailing, metadataTrailing, onPress, accessibilityLabel } = props;
   const { formatMoney } = useFormatters();
   const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const hasTile = !isLargeText && width >= MIN_WINDOW_WIDTH_FOR_TILE;
   const hasAmount = amount !== undefined;
-  const defaultLabel = joinLabelParts(
+  const defaultLabel = useRowLabel(
     title,
     metadata,
     iconLabel,
@@ -56,12 +61,17 @@ export function RecordRow(props: RecordRowProps): ReactElement {
   return (
     <Card onPress={onPress} accessibilityLabel={accessibilityLabel ?? defaultLabel}>
       <View className="flex-row items-center gap-3 px-3.5 py-3">
-        {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
+        {leading ?? (icon && hasTile && <IconTile icon={icon} tone={tone} />)}
         <View className="min-h-[46px] flex-1 justify-center gap-[3px]">
           <SplitLine trailing={titleTrailing ?? (badge && <Badge {...badge} />)}>
-            <Text variant="title" numberOfLines={2}>
-              {title}
-            </Text>
+            <View className="flex-row items-center gap-1.5">
+              {icon && iconLabel !== undefined && !hasTile && (
+                <Icon name={icon} size={16} tone={tone} />
+              )}
+              <Text variant="title" numberOfLines={2} className="shrink">
+                {title}
+              </Text>
+            </View>
           </SplitLine>
           <SplitLine
             trailing={metadataTrailing ?? (hasAmount && <Money amount={amount} variant="title" />)}

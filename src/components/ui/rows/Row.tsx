@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from '../Icon';
-import { joinLabelParts } from './joinLabelParts';
 import { RowContent, type RowContentProps } from './RowContent';
 import { RowFrame } from './RowFrame';
+import { useRowLabel } from './useRowLabel';
 
 export interface RowProps extends RowContentProps {
   onPress?: () => unknown;
@@ -24,8 +24,8 @@ export function Row({
   accessibilityLabel,
   ...content
 }: RowProps): ReactElement {
-  const label =
-    accessibilityLabel ?? joinLabelParts(content.title, content.subtitle, content.trailing);
+  const defaultLabel = useRowLabel(content.title, content.subtitle, content.trailing);
+  const label = accessibilityLabel ?? defaultLabel;
   return (
     <RowFrame
       controls={controls}

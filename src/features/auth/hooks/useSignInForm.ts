@@ -22,10 +22,10 @@ const credentialsSchema = z.object({
   storeAddress: z
     .string()
     .overwrite(normalizeStoreAddress)
-    .min(1, 'Enter your store address.')
-    .refine(isValidStoreAddress, 'Enter an address like admin.yourstore.com.'),
-  email: z.string().trim().min(1, 'Enter your e-mail.').pipe(z.email('Enter a valid e-mail.')),
-  password: z.string().min(1, 'Enter your password.'),
+    .min(1, 'Enter your store address')
+    .refine(isValidStoreAddress, 'Enter an address like admin.yourstore.com'),
+  email: z.string().trim().min(1, 'Enter your e-mail').pipe(z.email('Enter a valid e-mail')),
+  password: z.string().min(1, 'Enter your password'),
 });
 
 interface SignInForm {

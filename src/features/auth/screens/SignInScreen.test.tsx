@@ -26,9 +26,9 @@ it('names each missing field', async () => {
 
   await pressControl('Sign in');
 
-  expect(await screen.findByText('Enter your store address.')).toBeVisible();
-  expect(screen.getByText('Enter your e-mail.')).toBeVisible();
-  expect(screen.getByText('Enter your password.')).toBeVisible();
+  expect(await screen.findByText('Enter your store address')).toBeVisible();
+  expect(screen.getByText('Enter your e-mail')).toBeVisible();
+  expect(screen.getByText('Enter your password')).toBeVisible();
 });
 
 it('starts a session on the host of the store address', async () => {

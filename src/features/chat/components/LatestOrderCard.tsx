@@ -16,13 +16,13 @@ export function LatestOrderCard({ order }: { order: OrderSummary }): ReactElemen
 
   const badge = getRowBadge(order);
   return (
-    <View className="px-4 pb-0.5 pt-3">
+    <View className="px-4 pb-2 pt-3">
       <Card>
         <Row
           icon={ORDER_STATUSES[order.status].icon}
           tone={badge.tone}
-          title={joinMetadata(`Order ${order.number}`, formatMoney(order.total))}
-          subtitle={joinMetadata('Latest order', badge.label)}
+          title={`Latest order ${order.number}`}
+          subtitle={joinMetadata(formatMoney(order.total), badge.label)}
           onPress={() => router.push(`/orders/${order.id}`)}
         />
       </Card>

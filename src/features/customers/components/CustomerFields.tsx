@@ -106,12 +106,6 @@ export function CustomerFields({
       <Card>
         <SwitchField
           control={control}
-          name="taxExempt"
-          title="Tax exempt"
-          subtitle="New orders and quotes have no tax"
-        />
-        <SwitchField
-          control={control}
           name="billsToShippingAddress"
           title="Bill to the shipping address"
         />
@@ -124,6 +118,14 @@ export function CustomerFields({
           {...ADDRESS_INPUT_PROPS}
         />
       )}
+      <Card>
+        <SwitchField
+          control={control}
+          name="taxExempt"
+          title="Tax exempt"
+          subtitle="New orders and quotes have no tax"
+        />
+      </Card>
     </>
   );
 }

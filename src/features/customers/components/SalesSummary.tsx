@@ -30,7 +30,7 @@ export function SalesSummary({
           icon: 'time-outline',
           label: 'Balance',
           amount: balance,
-          caption: balance > 0 ? 'On unpaid invoices' : 'Nothing owed',
+          caption: balance > 0 ? 'Still to pay' : 'Nothing owed',
           onPress: balance > 0 ? onPressBalance : undefined,
         },
       ]}

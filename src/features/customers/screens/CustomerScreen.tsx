@@ -5,12 +5,13 @@ import type { ReactElement } from 'react';
 import { refreshQueries, useIsOnline } from '@/api';
 import type { CatalogCustomer, Customer } from '@/api/generated';
 import { getCustomerOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar, HeaderButton, ScrollBody } from '@/components/layout';
-import { Button, Notice } from '@/components/ui';
+import { HeaderButton, ScrollBody } from '@/components/layout';
+import { Notice } from '@/components/ui';
 import { PortalLinkCard } from '@/features/documents';
 import { DetailScreen, QueryContent } from '@/features/navigation';
 import { useOfflineCustomer } from '@/features/offline';
 
+import { CustomerActionBar } from '../components/CustomerActionBar';
 import { ContactCard, ProfileCard } from '../components/CustomerCards';
 import { RecentDocuments } from '../components/RecentDocuments';
 import { SalesSummary } from '../components/SalesSummary';
@@ -79,16 +80,7 @@ export function CustomerScreen(): ReactElement {
           )}
         </QueryContent>
       )}
-      {(isLoaded || usesCatalog) && (
-        <ActionBar>
-          <Button
-            variant="secondary"
-            label="New quote"
-            onPress={() => router.push(`/quotes/new?customerId=${id}`)}
-          />
-          <Button label="New order" onPress={() => router.push(`/orders/new?customerId=${id}`)} />
-        </ActionBar>
-      )}
+      {(isLoaded || usesCatalog) && <CustomerActionBar customerId={id} />}
     </DetailScreen>
   );
 }

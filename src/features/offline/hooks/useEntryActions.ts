@@ -27,6 +27,7 @@ function getDiscardConfirmation(entry: QueueEntry, entries: QueueEntry[]): Confi
     title: `Discard this ${entry.kind}?`,
     message: `It will be deleted from this phone and never sent.${consequence}`,
     confirmLabel: `Discard ${entry.kind}`,
+    cancelLabel: `Keep ${entry.kind}`,
     isDestructive: true,
   };
 }

@@ -1,17 +1,19 @@
-import { focusManager } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { useIsOnline } from '@/api';
 import { subscribeToWrites } from '@/api/client';
 
 import { useOfflineRuntime } from '../offlineRuntime';
+import { prefetchLists } from '../prefetchLists';
 
 const SYNC_CHECK_INTERVAL_MS = 60_000;
 const CATALOG_WRITE_PATH = /^\/api\/(customers|companies|products|imports)/;
 
-/** Replays the queue and updates the catalog on mount, reconnect and return to the foreground. */
+/** Replays the queue and updates the offline data on mount, reconnect and return to the foreground. */
 export function useOfflineSync(): void {
   const { sender, catalog } = useOfflineRuntime();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
 
   useEffect(() => {
@@ -37,4 +39,12 @@ export function useOfflineSync(): void {
       unsubscribe();
     };
   }, [isOnline, sender, catalog]);
+
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    void prefetchLists(queryClient);
+    return focusManager.subscribe((isFocused) => {
+      if (isFocused) void prefetchLists(queryClient);
+    });
+  }, [isOnline, queryClient]);
 }

@@ -13,27 +13,28 @@ import { openReorder } from '../orderActions';
 
 export function OrderActionBar({ order }: { order: Order }): ReactElement {
   const { canManagePayments } = usePermissions();
-  const { statusActions, isPending } = useStatusChange(order);
+  const { statusActions, advanceAction, isPending } = useStatusChange(order);
   const statusSheet = useDisclosure();
   const offlineReason = useOfflineReason('change this order');
   const canRecordPayment = canManagePayments && order.amountDue > 0;
+  const showsAdvance = !canRecordPayment && advanceAction !== undefined;
+  const isOffline = offlineReason !== undefined;
 
-  const reorderButton = (
-    <Button variant="secondary" label="Reorder" onPress={() => openReorder(order)} />
-  );
+  const reorderButton = <Button label="Reorder" onPress={() => openReorder(order)} />;
   if (statusActions.length === 0) return <ActionBar>{reorderButton}</ActionBar>;
 
   return (
     <>
       <ActionBar disabledReason={offlineReason}>
-        {!canRecordPayment && reorderButton}
         <Button
-          variant={canRecordPayment ? 'secondary' : 'primary'}
+          variant="secondary"
           label="Change status"
-          loading={isPending}
-          disabled={offlineReason !== undefined}
+          loading={isPending && !showsAdvance}
+          disabled={isOffline || isPending}
           onPress={statusSheet.open}
         />
+        {showsAdvance && <Button {...advanceAction} loading={isPending} disabled={isOffline} />}
+        {!showsAdvance && !canRecordPayment && reorderButton}
         {canRecordPayment && (
           <RecordPaymentButton customerId={order.customerId} invoiceId={order.invoiceId} />
         )}

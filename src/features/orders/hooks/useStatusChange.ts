@@ -1,7 +1,7 @@
 import { useApiMutation } from '@/api';
 import type { Order, OrderStatus } from '@/api/generated';
 import { changeOrderStatusMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { useConfirm, type SheetAction } from '@/components/ui';
+import { useConfirm, type Action, type SheetAction } from '@/components/ui';
 import { useFormatters } from '@/utils';
 
 import { ORDER_STATUSES } from '../orderStatuses';
@@ -20,9 +20,17 @@ const STATUS_TEXTS: Record<OrderStatus, { description: string; successMessage: s
   },
 };
 
+const USUAL_TRANSITIONS: Partial<Record<OrderStatus, { status: OrderStatus; label: string }>> = {
+  pending: { status: 'processing', label: 'Process order' },
+  on_hold: { status: 'processing', label: 'Resume order' },
+  processing: { status: 'completed', label: 'Complete order' },
+};
+
 interface StatusChange {
   /** One action per status that the user may set. */
   statusActions: SheetAction[];
+  /** Sets the status that usually follows. Absent for a completed or cancelled order. */
+  advanceAction: Action | undefined;
   isPending: boolean;
 }
 
@@ -62,5 +70,10 @@ export function useStatusChange(order: Order): StatusChange {
     description: STATUS_TEXTS[status].description,
     onPress: () => changeStatus(status),
   }));
-  return { statusActions, isPending };
+  const transition = USUAL_TRANSITIONS[order.status];
+  const advanceAction =
+    transition && order.nextStatuses.includes(transition.status)
+      ? { label: transition.label, onPress: () => changeStatus(transition.status) }
+      : undefined;
+  return { statusActions, advanceAction, isPending };
 }

@@ -50,10 +50,10 @@ function MetricSummary({
   metric: Metric;
   snapshot: MetricsSnapshot;
 }): ReactElement {
-  const { formatDateRange } = useFormatters();
+  const { formatElapsedRange } = useFormatters();
   const { icon, caption } = METRICS[metric];
   const label =
-    snapshot.period === 'all' ? 'All time' : formatDateRange(snapshot.from, snapshot.to);
+    snapshot.period === 'all' ? 'All time' : formatElapsedRange(snapshot.from, snapshot.to);
   return <SummaryCard metrics={[{ icon, label, caption, amount: snapshot[metric] }]} />;
 }
 

@@ -13,12 +13,11 @@ const NO_BREAK_SPACE = '\u00A0';
 export function StoreHeading({ overview }: { overview: Overview | undefined }): ReactElement {
   const { store } = useSession();
   const isOnline = useIsOnline();
-  const { formatDateRange, getToday } = useFormatters();
+  const { formatElapsedRange } = useFormatters();
 
   function describePeriod({ from, to, liveVisitors }: Overview): string {
-    const today = getToday();
     return joinMetadata(
-      formatDateRange(from, from <= today && today < to ? today : to),
+      formatElapsedRange(from, to),
       isOnline && liveVisitors !== null && `${formatCount(liveVisitors, 'visitor')} online`,
     );
   }

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 
 import type { Attention } from '@/api/generated';
 import type { IconName } from '@/components/ui';
+import { usePermissions } from '@/features/auth';
 import type { Tone } from '@/theme';
 import { formatCount, joinMetadata, useFormatters } from '@/utils';
 
@@ -17,6 +18,7 @@ interface AttentionItem {
 /** Returns what needs attention, most urgent first. */
 export function useAttentionItems(attention: Attention): AttentionItem[] {
   const { formatMoney, countDaysFromToday } = useFormatters();
+  const { canManagePayments } = usePermissions();
   const { overdueInvoiceCount, oldestDueDate, failedPaymentCount } = attention;
   const { expiringQuoteCount, unassignedPaymentCount, lowStockCount } = attention;
 
@@ -49,7 +51,7 @@ export function useAttentionItems(attention: Attention): AttentionItem[] {
       href: '/quotes/expiring',
     },
     {
-      count: unassignedPaymentCount,
+      count: canManagePayments ? unassignedPaymentCount : 0,
       icon: 'wallet-outline',
       tone: 'info',
       title: `${formatCount(unassignedPaymentCount, 'payment')} to assign`,

@@ -48,7 +48,7 @@ export function CustomerPickerScreen(): ReactElement {
     <EmptyState
       icon="people-outline"
       title="No customers yet"
-      message="Add the first one with New customer."
+      message="Add one with a name and an e-mail or phone number."
     />
   );
 

@@ -17,9 +17,8 @@ export function useRealtimeSync(): void {
   const requestRefresh = useCoalescedRefresh(() => invalidateServerData(queryClient));
 
   useSocketEvent('records:changed', requestRefresh);
-  useSocketEvent('connect', ({ isReconnection }) => {
-    if (isReconnection) requestRefresh();
-  });
+  // No event reports a change made while disconnected, which includes the time since the launch's fetch.
+  useSocketEvent('connect', requestRefresh);
 
   useEffect(() => (isOnline ? () => connection.stop() : undefined), [connection, isOnline]);
 

@@ -2,17 +2,25 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { OrderLine } from '@/api/generated';
-import { ActionRow, AmountRow, Card, CardSection, Money, Row } from '@/components/ui';
+import { ActionRow, Card, Money, Row } from '@/components/ui';
 import { useDisclosure } from '@/hooks';
 import { formatNumber, joinMetadata, useFormatters } from '@/utils';
 
-import type { SalesDocument } from '../documentForm';
-import { formatTaxLabel } from '../totals';
+import { TotalsBreakdown, type DocumentAmounts } from './TotalsBreakdown';
 
 // Keeps the totals and the history of a long document within reach.
 const COLLAPSED_LINE_COUNT = 15;
 
-function LineRow({ line }: { line: OrderLine }): ReactElement {
+type DisplayedLine = Pick<
+  OrderLine,
+  'productId' | 'productName' | 'sku' | 'quantity' | 'unitPrice' | 'lineTotal'
+>;
+
+interface LinesCardProps {
+  document: DocumentAmounts & { lines: DisplayedLine[] };
+}
+
+function LineRow({ line }: { line: DisplayedLine }): ReactElement {
   const { productId, productName, sku, quantity, unitPrice, lineTotal } = line;
   const { formatMoney } = useFormatters();
   return (
@@ -27,15 +35,15 @@ function LineRow({ line }: { line: OrderLine }): ReactElement {
 }
 
 /** The lines and the totals of an order or a quote. */
-export function LinesCard({ document }: { document: SalesDocument }): ReactElement {
-  const { lines, subtotal, discountAmount, shippingAmount, taxRatePpm, tax, total } = document;
+export function LinesCard({ document }: LinesCardProps): ReactElement {
+  const { lines } = document;
   const expansion = useDisclosure();
   const visibleLines = expansion.isOpen ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
 
   return (
     <Card>
-      {visibleLines.map((line) => (
-        <LineRow key={line.id} line={line} />
+      {visibleLines.map((line, index) => (
+        <LineRow key={index} line={line} />
       ))}
       {visibleLines.length < lines.length && (
         <ActionRow
@@ -44,13 +52,7 @@ export function LinesCard({ document }: { document: SalesDocument }): ReactEleme
           onPress={expansion.open}
         />
       )}
-      <CardSection className="gap-1">
-        <AmountRow label="Subtotal" amount={subtotal} />
-        {discountAmount > 0 && <AmountRow label="Discount" amount={-discountAmount} />}
-        {shippingAmount > 0 && <AmountRow label="Shipping" amount={shippingAmount} />}
-        <AmountRow label={formatTaxLabel(taxRatePpm)} amount={tax} />
-        <AmountRow isTotal label="Total" amount={total} />
-      </CardSection>
+      <TotalsBreakdown amounts={document} />
     </Card>
   );
 }

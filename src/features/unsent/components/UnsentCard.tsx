@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, CardSection, Money, Row, Text, TextLink } from '@/components/ui';
+import { Card, CardSection, Row, Text, TextLink } from '@/components/ui';
 import {
   getEntryHref,
   KIND_LABELS,
@@ -15,7 +15,8 @@ import { joinMetadata, useFormatters } from '@/utils';
 import { useEntryStatus } from '../hooks/useEntryStatus';
 
 export function UnsentCard({ entry }: { entry: QueueEntry }): ReactElement {
-  const { icon, tone, title, metadata, amount } = summarizeEntry(entry, useFormatters());
+  const formatters = useFormatters();
+  const { icon, tone, title, metadata, amount } = summarizeEntry(entry, formatters);
   const statusMessage = useEntryStatus(entry);
   const { resolve, edit, discard } = useEntryActions(entry);
 
@@ -25,9 +26,12 @@ export function UnsentCard({ entry }: { entry: QueueEntry }): ReactElement {
         icon={icon}
         tone={tone}
         title={title}
-        subtitle={joinMetadata(KIND_LABELS[entry.kind], metadata)}
-        trailing={amount !== undefined && <Money amount={amount} />}
-        hasChevron={false}
+        titleLineCount={2}
+        subtitle={joinMetadata(
+          KIND_LABELS[entry.kind],
+          amount !== undefined && formatters.formatMoney(amount),
+          metadata,
+        )}
         onPress={() => router.push(getEntryHref(entry.id))}
       />
       <CardSection className="gap-3">

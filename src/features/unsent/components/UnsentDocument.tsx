@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AmountHeader, AmountRow, Avatar, Card, CardSection, Money, Row } from '@/components/ui';
+import { AmountHeader, Avatar, Card, Row } from '@/components/ui';
 import {
   findDependency,
   getEntryHref,
@@ -10,6 +10,7 @@ import {
   useUnsentEntries,
   type DocumentEntry,
 } from '@/features/offline';
+import { InternalNote, LinesCard } from '@/features/sales-documents';
 import { joinMetadata, useFormatters } from '@/utils';
 
 interface DocumentProps {
@@ -39,32 +40,14 @@ function CustomerCard({ entry }: DocumentProps): ReactElement {
   );
 }
 
-function LinesCard({ entry: { input, preview } }: DocumentProps): ReactElement {
-  const { formatMoney } = useFormatters();
-  return (
-    <Card>
-      {input.lines.map(({ quantity, unitPrice }, index) => (
-        <Row
-          key={index}
-          title={preview.lines[index]?.name ?? 'Product'}
-          subtitle={joinMetadata(
-            `${quantity} × ${formatMoney(unitPrice)}`,
-            preview.lines[index]?.sku,
-          )}
-          trailing={<Money amount={quantity * unitPrice} />}
-        />
-      ))}
-      <CardSection className="gap-1">
-        <AmountRow label="Subtotal" amount={preview.subtotal} />
-        {input.discountAmount ? (
-          <AmountRow label="Discount" amount={-input.discountAmount} />
-        ) : null}
-        {input.shippingAmount ? <AmountRow label="Shipping" amount={input.shippingAmount} /> : null}
-        <AmountRow label="Tax" amount={preview.tax} />
-        <AmountRow label="Total" amount={preview.total} isTotal />
-      </CardSection>
-    </Card>
-  );
+function EntryLinesCard({ entry: { input, preview } }: DocumentProps): ReactElement {
+  const lines = input.lines.map((line, index) => ({
+    ...line,
+    productName: preview.lines[index]?.name ?? 'Product',
+    sku: preview.lines[index]?.sku ?? '',
+    lineTotal: line.quantity * line.unitPrice,
+  }));
+  return <LinesCard document={{ ...input, ...preview, lines }} />;
 }
 
 export function UnsentDocument({ entry }: DocumentProps): ReactElement {
@@ -83,18 +66,9 @@ export function UnsentDocument({ entry }: DocumentProps): ReactElement {
           metadata={metadata}
         />
       </Card>
+      <InternalNote text={entry.input.notes ?? ''} />
       <CustomerCard entry={entry} />
-      <LinesCard entry={entry} />
-      {entry.input.notes ? (
-        <Card>
-          <Row
-            icon="create-outline"
-            tone="neutral"
-            title="Internal note"
-            subtitle={entry.input.notes}
-          />
-        </Card>
-      ) : null}
+      <EntryLinesCard entry={entry} />
     </>
   );
 }

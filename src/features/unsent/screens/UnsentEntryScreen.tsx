@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useOfflineReason } from '@/api';
 import { ActionBar, ScrollBody } from '@/components/layout';
 import { ActionRow, Button, Card, EmptyState, Notice } from '@/components/ui';
+import { CustomerActionBar } from '@/features/customers';
 import { DetailScreen, navigateBack } from '@/features/navigation';
 import { getRecordHref, useEntryActions, useLocalEntry, type QueueEntry } from '@/features/offline';
 
@@ -15,6 +16,8 @@ function EntryDetail({ entry }: { entry: QueueEntry }): ReactElement {
   const statusMessage = useEntryStatus(entry);
   const { resolve, edit, discard } = useEntryActions(entry, navigateBack);
   const offlineReason = useOfflineReason('retry');
+  // A pending customer has the action bar of any customer, so its own actions are in the body.
+  const isPendingCustomer = entry.kind === 'customer' && entry.status !== 'rejected';
 
   return (
     <>
@@ -25,16 +28,22 @@ function EntryDetail({ entry }: { entry: QueueEntry }): ReactElement {
         ) : (
           <UnsentDocument entry={entry} />
         )}
+        {isPendingCustomer && resolve && <Button {...resolve} variant="secondary" />}
         {discard && (
           <Card>
+            {isPendingCustomer && edit && <ActionRow {...edit} icon="create-outline" />}
             <ActionRow {...discard} icon="trash-outline" tone="danger" />
           </Card>
         )}
       </ScrollBody>
-      <ActionBar disabledReason={resolve?.disabled ? offlineReason : undefined}>
-        {edit && <Button {...edit} variant={resolve ? 'secondary' : 'primary'} />}
-        {resolve && <Button {...resolve} />}
-      </ActionBar>
+      {isPendingCustomer ? (
+        <CustomerActionBar customerId={entry.id} />
+      ) : (
+        <ActionBar disabledReason={resolve?.disabled ? offlineReason : undefined}>
+          {edit && <Button {...edit} variant={resolve ? 'secondary' : 'primary'} />}
+          {resolve && <Button {...resolve} />}
+        </ActionBar>
+      )}
     </>
   );
 }

@@ -19,6 +19,7 @@ export function CustomerSection({ control, onChoose }: CustomerSectionProps): Re
           <Row
             leading={<Avatar name={customer.name} />}
             title={customer.name}
+            titleLineCount={2}
             subtitle={customer.email ?? customer.phone}
             trailing={
               <Text variant="label" tone="info">
