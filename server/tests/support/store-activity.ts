@@ -5,7 +5,9 @@ import { createCompany, createLocation, createStockedProduct } from './directory
 import { changeOrderStatus, createCustomer, createOrder, payOrder, readBody } from './factories.ts';
 import { requestOrderRefund, requestVoid, requestWriteOff } from './ledger-factories.ts';
 import { createInstallation, updatePreferences } from './notification-factories.ts';
+import { openPortal } from './portal-factories.ts';
 import { createQuote } from './quote-factories.ts';
+import { createSite } from './report-factories.ts';
 import { buildOrderBody, createIntegration } from './storefront-factories.ts';
 import { database, type TestStore } from './test-store.ts';
 
@@ -26,7 +28,7 @@ export async function findTablesContaining(text: string) {
 
 /** Writes records in every module as `actor`, who must be an owner. */
 export async function createRecordsInEveryModule(testStore: TestStore, actor = testStore.owner) {
-  const store = { ...testStore, owner: actor, finance: actor };
+  const store = { ...testStore, owner: actor, finance: actor, staff: actor };
   await createInstallation(store);
   await updatePreferences(store, { preference: { type: 'low_stock', enabled: false } });
   await readBody(actor.patch('/api/store').send({ paymentTermsDays: 14 }));
@@ -34,7 +36,9 @@ export async function createRecordsInEveryModule(testStore: TestStore, actor = t
   const customer = await createCustomer(store, { companyId: (await createCompany(store)).id });
   await createSalesRecords(store, customer);
   await createChatRecords(store, customer);
+  await openPortal(store, customer);
   await createIntegrationRecords(store);
+  await importCustomer(store);
 }
 
 async function createSalesRecords(store: TestStore, customer: { id: string }) {
@@ -58,11 +62,22 @@ async function createChatRecords(store: TestStore, customer: { id: string }) {
 }
 
 async function createIntegrationRecords(store: TestStore) {
+  const site = await createSite(store);
+  await readBody(site.sendEvent());
   const { key } = await createIntegration(store);
   await readBody(
     store.anonymous
       .put('/storefront/v1/orders/1')
       .auth(key, { type: 'bearer' })
       .send(buildOrderBody({ updatedAt: store.getContext().now })),
+  );
+}
+
+function importCustomer({ owner }: TestStore) {
+  return readBody(
+    owner
+      .post('/api/imports')
+      .field({ entityType: 'customers', dryRun: 'false' })
+      .attach('file', Buffer.from('name,email\nQuay Workshop,quay@example.com'), 'customers.csv'),
   );
 }
