@@ -33,10 +33,12 @@ const document: {
   components: { schemas: Record<string, Schema> };
 } = JSON.parse(readFileSync(new URL('../../openapi.json', import.meta.url), 'utf8'));
 
+export const componentSchemas = document.components.schemas;
+
 /** Follows a reference, and takes the first alternative of a union such as a nullable type. */
 function resolveSchema(schema: Schema): Schema {
   const name = schema.$ref?.split('/').at(-1);
-  const target = name ? document.components.schemas[name] : schema.anyOf?.[0];
+  const target = name ? componentSchemas[name] : schema.anyOf?.[0];
   return target ? resolveSchema(target) : schema;
 }
 

@@ -41,7 +41,7 @@ export const newMessageSchema = z
   });
 export type NewMessage = z.infer<typeof newMessageSchema>;
 
-export const messageSchema = z
+const messageSchema = z
   .object({
     id: z.string(),
     conversationId: z.string(),

@@ -92,7 +92,6 @@ export const salesActivitySchema = z.object({
   recentOrders: z.array(orderSummarySchema).describe('The newest five.'),
   recentQuotes: z.array(quoteSummarySchema).describe('The newest five.'),
 });
-export type SalesActivity = z.infer<typeof salesActivitySchema>;
 
 export const customerSchema = customerSummarySchema
   .extend({

@@ -10,10 +10,10 @@ import {
 } from '../../http/fields.ts';
 import { MAX_STOCK_QUANTITY } from '../inventory/schemas.ts';
 import { orderStatusSchema } from '../orders/schemas.ts';
+import { MAX_LINE_COUNT } from '../sales-documents/schemas.ts';
 
 // The objects are strict: a misspelled amount field would otherwise give wrong figures silently.
 
-const MAX_LINE_COUNT = 500;
 const MAX_LINE_QUANTITY = 1_000_000;
 
 const shortTextSchema = createTextSchema(200);
@@ -36,7 +36,7 @@ const orderReferenceFields = {
   orderNumber: shortTextSchema.nullish().describe('Used when `orderExternalId` is absent.'),
 };
 
-export const externalBuyerSchema = z.strictObject(contactFields).meta({ id: 'StorefrontBuyer' });
+const externalBuyerSchema = z.strictObject(contactFields).meta({ id: 'StorefrontBuyer' });
 
 export const externalProductSchema = z.strictObject({
   ...identityFields,

@@ -1,8 +1,5 @@
-import { insertRows } from '../../db/bulk-writes.ts';
-import { resolveCustomer } from '../customers/resolve-customer.ts';
-import { changeInvoice, createLedgerDraft, type LedgerDraft } from '../ledger/ledger-draft.ts';
-import { notifyUsers } from '../notifications/notify-users.ts';
-import { orderEvents } from '../orders/tables.ts';
+import { createLedgerDraft, type LedgerDraft } from '../ledger/ledger-draft.ts';
+import { recordPaymentFailure } from '../orders/record-payment-failure.ts';
 import {
   applyDeliveries,
   claimFirstDelivery,
@@ -27,28 +24,18 @@ export async function upsertFailedPayments(
     (record) => record.externalId,
   );
   const accounts = await lockReferencedOrders(draft, records);
-  const events: (typeof orderEvents.$inferInsert)[] = [];
 
   const results = await applyDeliveries(sync, deliveries, async (delivery) => {
     const { reason, failedAt } = delivery.record;
     const account = getReferencedAccount(accounts, delivery.record);
-    const { storeId, id } = account.order;
+    const { id } = account.order;
     const isFirstDelivery = claimFirstDelivery(delivery, { orderId: id, amount: null });
     if (!isFirstDelivery || isSuperseded(draft, account, failedAt))
       return { outcome: 'unchanged', id };
 
-    changeInvoice(account.invoice, { paymentFailed: true });
-    events.push({
-      storeId,
-      orderId: id,
-      type: 'payment_failed',
-      text: reason || null,
-      createdAt: failedAt,
-    });
-    if (sync.shouldNotify) await notifyOfFailure(sync, account);
+    await recordPaymentFailure(sync.transaction, account.invoice, reason || null, failedAt);
     return { outcome: 'created', id };
   });
-  await insertRows(sync.transaction.database, orderEvents, events);
   await saveOrderAccounts(sync, draft, accounts);
   return results;
 }
@@ -61,18 +48,4 @@ function isSuperseded(draft: LedgerDraft, account: OrderAccount, failedAt: Date)
       ({ voidedAt, receivedAt }) => !voidedAt && receivedAt > failedAt,
     )
   );
-}
-
-async function notifyOfFailure(
-  { transaction }: ExternalSync,
-  { order, invoice }: OrderAccount,
-): Promise<void> {
-  const customer = await resolveCustomer(transaction, order.customerId);
-  await notifyUsers(transaction, {
-    type: 'failed_payment',
-    orderId: order.id,
-    orderNumber: order.number,
-    customerName: customer.name,
-    amountDue: invoice.amountDue,
-  });
 }

@@ -12,7 +12,8 @@ import { orders } from './tables.ts';
 export async function recordPaymentFailure(
   transaction: StoreContext,
   invoice: Invoice,
-  reason?: string,
+  reason: string | null,
+  failedAt: Date = transaction.now,
 ): Promise<void> {
   const { storeId, orderId, amountDue } = invoice;
   if (amountDue === 0) return;
@@ -24,6 +25,9 @@ export async function recordPaymentFailure(
     .where(matchRecord(orders, storeId, orderId))
     .then(getOnlyRow);
   changeInvoice(invoice, { paymentFailed: true });
-  await recordOrderEvent(transaction, { orderId, type: 'payment_failed', text: reason });
+  await recordOrderEvent(
+    { ...transaction, now: failedAt },
+    { orderId, type: 'payment_failed', text: reason },
+  );
   await notifyUsers(transaction, { type: 'failed_payment', orderId, ...names, amountDue });
 }

@@ -54,13 +54,15 @@ export const orderSummarySchema = documentSummarySchema
   .extend({
     status: orderStatusSchema,
     paymentStatus: z.enum(PAYMENT_STATUSES).meta({ id: 'PaymentStatus' }),
-    displayedPaymentStatus: z
-      .enum(DISPLAYED_PAYMENT_STATUSES)
-      .meta({
-        id: 'DisplayedPaymentStatus',
-        description: 'For a badge: `paid` only if money settled the order.',
-      }),
+    displayedPaymentStatus: z.enum(DISPLAYED_PAYMENT_STATUSES).meta({
+      id: 'DisplayedPaymentStatus',
+      description: 'For a badge: `paid` only if money settled the order.',
+    }),
+    subtotal: moneySchema,
+    tax: moneySchema,
     amountDue: moneySchema,
+    notes: z.string(),
+    quoteId: z.string().nullable(),
   })
   .meta({ id: 'OrderSummary' });
 export type OrderSummary = z.infer<typeof orderSummarySchema>;
@@ -100,7 +102,6 @@ export const orderSchema = orderSummarySchema
     externalId: z.string().nullable(),
     locationId: z.string().nullable(),
     locationName: z.string().nullable(),
-    quoteId: z.string().nullable(),
     quoteNumber: z.string().nullable(),
     invoiceId: z.string(),
     invoiceNumber: z.string(),

@@ -17,7 +17,7 @@ import {
 import { EXPIRY_WARNING_DAYS, QUOTE_ACTIONS, QUOTE_STATUSES } from './quote-rules.ts';
 import { quoteEventType } from './tables.ts';
 
-export const quoteStatusSchema = z.enum(QUOTE_STATUSES).meta({ id: 'QuoteStatus' });
+const quoteStatusSchema = z.enum(QUOTE_STATUSES).meta({ id: 'QuoteStatus' });
 
 const quoteInputSchema = documentInputSchema.extend({
   expiresAt: dateSchema.describe('The last valid day, after today in the store timezone.'),
@@ -55,7 +55,7 @@ export type QuoteSummary = z.infer<typeof quoteSummarySchema>;
 
 export const quotePageSchema = createPageSchema(quoteSummarySchema);
 
-export const quoteAggregateSchema = z
+const quoteAggregateSchema = z
   .object({ count: countSchema, total: moneySchema })
   .meta({ id: 'QuoteAggregate' });
 export type QuoteAggregate = z.infer<typeof quoteAggregateSchema>;

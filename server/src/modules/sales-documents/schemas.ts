@@ -38,6 +38,8 @@ export type DocumentInput = z.infer<typeof documentInputSchema>;
 const lineSchema = z
   .object({
     id: z.string(),
+    orderId: z.string().optional().describe("Only on an order's line."),
+    quoteId: z.string().optional().describe("Only on a quote's line."),
     productId: z.string().nullable().describe('Null on an external line with no known product.'),
     productName: z.string(),
     sku: z.string(),
