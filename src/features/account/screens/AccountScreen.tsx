@@ -33,12 +33,13 @@ function ProfileCard(): ReactElement {
   return (
     <Card>
       <CardSection>
-        <ProfileHeader name={user.name} tone="info" metadata={user.email}>
+        <ProfileHeader name={user.name} tone="info">
           <View className="pt-1">
             <Badge {...role} />
           </View>
         </ProfileHeader>
       </CardSection>
+      <DetailField icon="mail-outline" label="E-mail" value={user.email} />
       <DetailField icon="storefront-outline" label="Store" value={store.name} />
       <StoreAddressField />
     </Card>
