@@ -1,4 +1,4 @@
-import type { Page, WebSocketRoute } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { revokePortalLinks } from '@/api/generated';
 import { addCustomer, addOrder, expect, payOrder, test } from '@tests/support/browser';
@@ -54,6 +54,7 @@ test('a 3 MB photo sent from the app shows in the open portal', async ({
   await app.open(`/chats/${id}`);
 
   await page.getByRole('button', { name: 'Attach' }).click();
+  await app.waitUntilIdle();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Photos/ }).click();
   await (await fileChooser).setFiles({ name: 'Pallet.jpg', mimeType: 'image/jpeg', buffer });
@@ -113,23 +114,20 @@ test('the chat rejects a file over 20 MB and a sixth file', async ({ page, store
   await expect(page.getByRole('button', { name: /^Remove/ })).toHaveCount(5);
 });
 
-test('the chat shows earlier and missed messages once and in order', async ({ page, store }) => {
+test('the chat shows earlier and missed messages once and in order', async ({
+  app,
+  page,
+  store,
+}) => {
   const customer = await addCustomer(store);
   const texts = Array.from({ length: 70 }, (_, index) => `Question ${index + 1}`);
   for (const text of texts.slice(0, 35)) await addCustomerMessage(store, customer, text);
-  let isReachable = true;
-  let connection: WebSocketRoute | undefined;
-  await page.routeWebSocket(/socket\.io/, async (route) => {
-    if (isReachable) connection = route.connectToServer();
-    else await route.close();
-  });
   await openPortalChat(page, await addPortalLink(store, customer.id));
 
-  isReachable = false;
-  await connection?.close();
+  await app.setOffline();
   await expect(page.getByText('No connection')).toBeVisible();
   for (const text of texts.slice(35)) await addCustomerMessage(store, customer, text);
-  isReachable = true;
+  await app.setOffline(false);
   await expect(page.getByText('Question 70')).toBeInViewport();
   await page.getByRole('button', { name: 'Show earlier messages' }).click();
 

@@ -2,6 +2,8 @@ import { memoize } from 'es-toolkit';
 import { toLocalDate } from '../../calendar/dates.ts';
 import type { Store } from '../stores/tables.ts';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 type FormatSettings = Pick<Store, 'country' | 'currency' | 'currencyExponent' | 'timezone'>;
 
 interface Formatters {
@@ -35,8 +37,10 @@ function createFormatters(settings: FormatSettings): Formatters {
     locale,
     formatMoney: (minorUnits) =>
       moneyFormat.format(minorUnits / 10 ** currencyExponent).replace('-', '−'),
-    formatDate: (date) =>
-      dateFormat.format(new Date(date instanceof Date ? toLocalDate(date, timezone) : date)),
+    formatDate: (date) => {
+      const calendarDate = date instanceof Date ? toLocalDate(date, timezone) : date;
+      return dateFormat.format(new Date(calendarDate)).replaceAll(' ', NO_BREAK_SPACE);
+    },
     formatNumber: (value) => numberFormat.format(value),
     formatCount: (count, noun) => `${numberFormat.format(count)} ${noun}${count === 1 ? '' : 's'}`,
   };

@@ -50,5 +50,5 @@ async function openLink() {
 
 document.querySelector('#retry')?.addEventListener('click', openLink);
 // Opening a link that differs from the current address only by its fragment loads no page.
-window.addEventListener('hashchange', openLink);
+window.addEventListener('hashchange', () => location.reload());
 void openLink();

@@ -108,10 +108,28 @@ body {
   text-align: end;
 }
 
-.message-status progress {
+progress {
   display: block;
+  overflow: hidden;
   width: 10rem;
-  accent-color: var(--primary);
+  height: 6px;
+  margin: 2px 0 4px;
+  border: 0;
+  border-radius: 3px;
+  background: var(--border);
+  appearance: none;
+}
+
+progress::-webkit-progress-bar {
+  background: none;
+}
+
+progress::-webkit-progress-value {
+  background: var(--info);
+}
+
+progress::-moz-progress-bar {
+  background: var(--info);
 }
 
 .failure {

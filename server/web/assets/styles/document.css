@@ -192,6 +192,10 @@
   :root {
     font-size: 10pt;
   }
+
+  .document :is(th, td) {
+    padding: 0.35rem 0 0.35rem 2rem;
+  }
 }
 
 @media screen {

@@ -29,7 +29,8 @@
 }
 
 .button.secondary {
-  background: var(--info-tint);
+  border: 1px solid var(--info);
+  background: none;
   color: var(--info);
 }
 
@@ -150,6 +151,7 @@
   margin: auto;
   padding: 24px 8px;
   text-align: center;
+  text-wrap: balance;
 }
 
 .state .icon-tile {

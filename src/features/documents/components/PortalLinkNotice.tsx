@@ -14,7 +14,7 @@ export function PortalLinkNotice({ customer }: { customer: PortalCustomer }): Re
 
   const linkMessage =
     status.linkCount === 0
-      ? 'They need their portal link to read this chat.'
+      ? 'They need a link to read this chat.'
       : "They haven't opened their portal link yet.";
   return (
     <View className="px-4 pb-0.5 pt-3">

@@ -20,7 +20,7 @@ export function QuoteScreen(): ReactElement {
 
   return (
     <DetailScreen
-      title={query.data ? `Quote ${query.data.number}` : 'Quote'}
+      title={query.data?.number ?? 'Quote'}
       query={query}
       headerActions={
         query.data && (

@@ -36,7 +36,7 @@ export function createFileBubble({ name, bytes, url }) {
 function createQuoteBubble({ id, number, total, expiresAt }) {
   return createLinkBubble({
     icon: 'document-text-outline',
-    title: `Quote ${number} · ${formatMoney(total)}`,
+    title: `Quote ${number}\n${formatMoney(total)}`,
     metadata: `Valid through ${formatCalendarDate(expiresAt)}`,
     path: `/quotes/${id}`,
   });
