@@ -17,7 +17,7 @@ const MESSAGES: Record<ImportRejectionReason, string | ((parts: MessageParts) =>
     `It has no "${column}" column. Add one, or start from the template.`,
   duplicate_column: ({ column, value }) =>
     `The columns "${value}" and "${column}" mean the same. Remove one of them.`,
-  wrong_entity_type: ({ value }) => `Its columns are those of a file of ${value}.`,
+  wrong_entity_type: ({ value }) => `It looks like a file of ${value}.`,
   tillside_export:
     "It's a report that Tillside exported. Importing it would count the same records twice.",
   ambiguous_date: ({ value }) => `"${value}" can be two different dates.`,

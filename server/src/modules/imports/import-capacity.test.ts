@@ -1,11 +1,14 @@
 import { expect, test } from 'vitest';
+import { toApiError } from '../../http/error-handler.ts';
 import { MAX_CONCURRENT_IMPORT_COUNT, runWithinCapacity } from './import-capacity.ts';
 import { MAX_IMPORT_BYTES } from './schemas.ts';
 
 function runConcurrently(fileSizes: number[]) {
   return Promise.all(
     fileSizes.map((size) =>
-      runWithinCapacity(size, () => Promise.resolve('done')).catch((error) => error.code),
+      runWithinCapacity(size, () => Promise.resolve('done')).catch(
+        (error: unknown) => toApiError(error).code,
+      ),
     ),
   );
 }

@@ -1,10 +1,20 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 
 import type { ImportRun } from '@/api/generated';
 import { AmountRow, Card, CardSection, StatGroup, ValueRow } from '@/components/ui';
 import { formatNumber, useFormatters } from '@/utils';
 
 import { ENTITY_TYPES } from '../entityTypes';
+
+function listStats(run: ImportRun): ComponentProps<typeof StatGroup>['stats'] {
+  const stats = [
+    { label: 'New', value: formatNumber(run.createdCount) },
+    { label: 'Updated', value: formatNumber(run.updatedCount) },
+    { label: 'Unchanged', value: formatNumber(run.unchangedCount) },
+  ];
+  if (run.rejectedCount === 0) return stats;
+  return [...stats, { label: 'Rejected', value: formatNumber(run.rejectedCount), tone: 'danger' }];
+}
 
 export function ReportCard({ run }: { run: ImportRun }): ReactElement {
   const { formatDateRange } = useFormatters();
@@ -14,18 +24,7 @@ export function ReportCard({ run }: { run: ImportRun }): ReactElement {
   return (
     <Card>
       <CardSection>
-        <StatGroup
-          stats={[
-            { label: 'New', value: formatNumber(run.createdCount) },
-            { label: 'Updated', value: formatNumber(run.updatedCount) },
-            { label: 'Unchanged', value: formatNumber(run.unchangedCount) },
-            {
-              label: 'Rejected',
-              value: formatNumber(rejectedCount),
-              tone: rejectedCount > 0 ? 'danger' : 'default',
-            },
-          ]}
-        />
+        <StatGroup stats={listStats(run)} />
       </CardSection>
       {totalLabel && firstDate && lastDate && rejectedCount === 0 ? (
         <CardSection className="gap-1">

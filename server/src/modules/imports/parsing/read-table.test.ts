@@ -32,6 +32,7 @@ test.each([
 
 test.each([
   ['not_utf8', Buffer.from(CLEAN_FILE, 'latin1'), {}],
+  ['not_utf8', Buffer.from(`SKU,Price,Name\n${'A,1,B\n'.repeat(20_000)}C,1,Café`, 'latin1'), {}],
   ['empty_file', '', {}],
   ['empty_file', 'SKU,Name,Price\n', {}],
   ['missing_column', 'SKU,Name\nDRL,Drill', { column: 'Price' }],
@@ -67,9 +68,18 @@ test.each([
   expect(run.rejections).toMatchObject([{ reason, row: 5 }]);
 });
 
+test('a CRLF that two chunks share ends one row', async () => {
+  const { previewFile } = await createImportStore();
+
+  // The header has an odd length, so each chunk of the empty rows ends after a CR.
+  const run = await previewFile('products', `SKU,Name,Price ${'\r\n'.repeat(70_000)}SAW,Saw,`);
+
+  expect(run.rejections).toMatchObject([{ row: 70_001 }]);
+});
+
 test('quoted fields and CRLF line endings survive the boundaries of chunks', async () => {
   const { previewFile } = await createImportStore();
-  const description = 'A ""quoted"", long text\r\n'.repeat(100);
+  const description = 'A ""quoted"", €5 text\r\n'.repeat(100);
   const rows = Array.from(
     { length: 100 },
     (_, index) => `SKU-${index},Drill,"${description}",1.00`,

@@ -1,26 +1,24 @@
-import { readFile } from 'node:fs/promises';
 import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { RejectionError } from '../rejections.ts';
 import type { EntityType } from '../schemas.ts';
 import { findHeaderRow } from './find-header.ts';
 import { matchLayout } from './match-layout.ts';
 import { packCells, type Table, type TableRow } from './table.ts';
+import { iterateTextChunks, readFirstChunk } from './text-chunks.ts';
 
 export const MAX_ROW_COUNT = 200_000;
-const CHUNK_LENGTH = 64 * 1024;
 /** Bounds the text that the parser rescans for each chunk after an unclosed quote. */
 const MAX_CHUNKS_PER_ROW = 32;
 
 /** Throws `RejectionError` if the file as a whole is unreadable. */
 export async function readTable(filePath: string, entityType: EntityType): Promise<Table> {
-  const text = decodeText(await readFile(filePath));
-  const headerRow = findHeaderRow(normalizeNewlines(text.slice(0, CHUNK_LENGTH)));
-  if (!headerRow || !/\S/.test(text)) throw new RejectionError('empty_file');
+  const leadingText = await readFirstChunk(filePath);
+  const headerRow = findHeaderRow(leadingText);
+  if (!headerRow || isBlank(leadingText)) throw new RejectionError('empty_file');
   const table: Table = { ...matchLayout(headerRow.headers, entityType), rows: [] };
 
-  await parseRows(text, headerRow.delimiter, (fields, rowNumber) => {
+  await parseRows(filePath, headerRow.delimiter, (fields, rowNumber) => {
     if (rowNumber <= headerRow.rowNumber || fields.every(isBlank)) return;
     const index = table.rows.length;
     if (index === MAX_ROW_COUNT)
@@ -31,20 +29,12 @@ export async function readTable(filePath: string, entityType: EntityType): Promi
   return table;
 }
 
-function decodeText(bytes: Buffer): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new RejectionError('not_utf8');
-  }
-}
-
 async function parseRows(
-  text: string,
+  filePath: string,
   delimiter: string,
   onRow: (fields: string[], rowNumber: number) => void,
 ): Promise<void> {
-  const input = Readable.from(iterateChunks(text));
+  const input = Readable.from(iterateTextChunks(filePath));
   let rowCount = 0;
   let pendingChunkCount = 0;
 
@@ -68,20 +58,6 @@ async function parseRows(
       error: reject,
     });
   }).finally(() => input.destroy());
-}
-
-/** Yields to the event loop after each chunk, and never splits a CRLF. */
-async function* iterateChunks(text: string): AsyncGenerator<string> {
-  for (let start = 0; start < text.length;) {
-    const end = start + CHUNK_LENGTH + (text[start + CHUNK_LENGTH] === '\n' ? 1 : 0);
-    yield normalizeNewlines(text.slice(start, end));
-    start = end;
-    await setImmediate();
-  }
-}
-
-function normalizeNewlines(text: string): string {
-  return text.replaceAll(/\r\n?/g, '\n');
 }
 
 function isBlank(field: string): boolean {
