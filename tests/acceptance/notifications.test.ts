@@ -203,7 +203,11 @@ describe('settings', () => {
     await pressControl('Low stock');
 
     await screen.findByText(/try again/i);
-    await waitFor(() => expect(screen.getByRole('switch', { name: 'Low stock' })).toBeChecked());
+    await waitFor(() => {
+      // `toBeChecked` reads only iOS's switch.
+      const { props } = screen.getByRole('switch', { name: 'Low stock' });
+      expect(props.value ?? props.on).toBe(true);
+    });
   });
 });
 

@@ -15,7 +15,7 @@ test("a staff member hears of a colleague's order, opens it and turns such notif
   await page.getByRole('button', { name: /^New order SO-1001.*Unread$/ }).click();
   await expect(page.getByText('Order SO-1001', { exact: true })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByText("You're all caught up")).toBeVisible();
+  await expect(page.getByRole('heading', { name: "You're all caught up" })).toBeVisible();
 
   await page.getByRole('button', { name: 'Notification settings' }).click();
   await page.getByRole('switch', { name: 'New orders' }).click();

@@ -6,8 +6,9 @@ const PRESSABLE_ROLE = /^(button|link|tab|radio|checkbox|switch|menuitem|combobo
 export async function pressControl(name: string | RegExp) {
   const control = await screen.findByRole(PRESSABLE_ROLE, { name, disabled: false });
   // A native switch handles the touch itself, and reports only its new value.
-  if (typeof control.props.value === 'boolean') {
-    await fireEvent(control, 'valueChange', !control.props.value);
+  const switchValue = control.props.value ?? control.props.on;
+  if (typeof switchValue === 'boolean') {
+    await fireEvent(control, 'valueChange', !switchValue);
   } else {
     await userEvent.press(control);
   }

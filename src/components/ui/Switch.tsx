@@ -9,5 +9,12 @@ interface SwitchProps {
 }
 
 export function Switch({ onChange, ...props }: SwitchProps): ReactElement {
-  return <PaperSwitch hitSlop={10} onValueChange={(value) => void onChange(value)} {...props} />;
+  return (
+    <PaperSwitch
+      accessible
+      hitSlop={10}
+      onValueChange={(value) => void onChange(value)}
+      {...props}
+    />
+  );
 }
