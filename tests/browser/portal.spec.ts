@@ -54,7 +54,6 @@ test('a 3 MB photo sent from the app shows in the open portal', async ({
   await app.open(`/chats/${id}`);
 
   await page.getByRole('button', { name: 'Attach' }).click();
-  await app.waitUntilIdle();
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: /^Photos/ }).click();
   await (await fileChooser).setFiles({ name: 'Pallet.jpg', mimeType: 'image/jpeg', buffer });

@@ -14,6 +14,7 @@ import { Text } from '../Text';
 import { WindowOverlay } from './WindowOverlay';
 
 const ANIMATION_CONFIG = { duration: 220 };
+const CLOSE_TIMEOUT_MS = 500;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -109,6 +110,17 @@ export function Sheet(props: SheetProps): ReactElement | null {
   } else if (!isOpen && state.wasOpen) {
     setState({ ...state, wasOpen: false });
   }
+
+  // The library does not always complete `close()`, which would leave the screen covered.
+  const isClosing = !isOpen && state.isMounted;
+  useEffect(() => {
+    if (!isClosing) return;
+    const timer = setTimeout(
+      () => setState((current) => ({ ...current, isMounted: false })),
+      CLOSE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isClosing]);
 
   function handleClosed(): void {
     setState((current) => ({ ...current, isMounted: false }));
