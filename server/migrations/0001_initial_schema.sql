@@ -682,6 +682,7 @@ CREATE INDEX "customers_by_name" ON "customers" USING btree ("store_id","sort_na
 CREATE INDEX "customers_by_last_use" ON "customers" USING btree ("store_id","last_used_at","id") WHERE not "customers"."is_guest";--> statement-breakpoint
 CREATE INDEX "customers_by_trigram" ON "customers" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint
 CREATE INDEX "inventory_levels_by_location" ON "inventory_levels" USING btree ("store_id","location_id");--> statement-breakpoint
+CREATE INDEX "invoices_by_number" ON "invoices" USING btree ("store_id","number");--> statement-breakpoint
 CREATE INDEX "invoices_by_creation" ON "invoices" USING btree ("store_id","created_at","order_id");--> statement-breakpoint
 CREATE INDEX "invoices_by_customer" ON "invoices" USING btree ("store_id","customer_id","created_at","order_id");--> statement-breakpoint
 CREATE INDEX "invoices_unpaid" ON "invoices" USING btree ("store_id","created_at","order_id") WHERE "invoices"."amount_due" > 0;--> statement-breakpoint

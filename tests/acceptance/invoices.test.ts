@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { getInvoice } from '@/api/generated';
+import { getInvoice, updateStoreSettings } from '@/api/generated';
 import { fillField, payOrder, pressControl, renderApp } from '@tests/support';
 import { startFaultProxy } from '@tests/support/faultProxy';
 import { createTestAccount } from '@tests/support/financeFactories';
@@ -9,6 +9,17 @@ async function chooseMenuAction(name: RegExp) {
   await pressControl('More actions');
   await pressControl(name);
 }
+
+test('searching for an invoice number leads to the invoice', async () => {
+  const { store, addOrder } = await createTestAccount();
+  const order = await addOrder(6000);
+  const app = await renderApp({ store, path: '/search' });
+
+  await fillField('Search your store', 'inv 1001');
+  await pressControl(/INV-1001/);
+
+  await waitFor(() => expect(app.getPathname()).toBe(`/invoices/${order.invoiceId}`));
+});
 
 describe('corrections', () => {
   test('unassigning makes the invoice open again', async () => {
@@ -156,6 +167,22 @@ describe('receivables', () => {
 
     expect(await screen.findByRole('button', { name: /INV-1001.*45 days late/ })).toBeVisible();
     expect(screen.getByText(/2 open invoices · \$60\.00.overdue/)).toBeVisible();
+  });
+
+  test("one reminder covers all of a customer's overdue invoices", async () => {
+    const { store, customerId, addOrder } = await createTestAccount();
+    await addOrder(6000, { dueInDays: -45 });
+    await addOrder(2000, { dueInDays: -5 });
+    await addOrder(1500);
+    await updateStoreSettings({ client: store.client, body: { name: 'Harbor Supply Co.' } });
+    const app = await renderApp({ store, path: `/receivables/${customerId}` });
+
+    await pressControl('Send reminder');
+    await pressControl(/^Share message/);
+
+    expect(app.services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('from Harbor Supply Co. $80.00 is overdue on 2 invoices.'),
+    );
   });
 
   test('one tap starts a payment for a customer', async () => {

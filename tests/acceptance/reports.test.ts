@@ -59,6 +59,17 @@ test('the product report ranks by revenue or by units', async () => {
   expect(await screen.findByRole('button', { name: /^Rank 1.*Screw/ })).toBeVisible();
 });
 
+test('the all-time customer report has no split into new and returning customers', async () => {
+  const store = await createTestStore();
+  await renderApp({ store, path: '/reports/customers' });
+  await screen.findByText('Returning');
+
+  await pressControl('All');
+
+  expect(await screen.findByText('Customers who have ordered')).toBeVisible();
+  expect(screen.queryByText('Returning')).toBeNull();
+});
+
 test('traffic reads "Not set up" before its first event, and the owner can set it up', async () => {
   await renderApp({ store: await createTestStore(), path: '/reports' });
 

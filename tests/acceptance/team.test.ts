@@ -26,6 +26,17 @@ test('an added user is listed, and signs in with the chosen role', async () => {
   expect(user.role).toBe('finance');
 });
 
+test("the owner shares a user's store address and e-mail", async () => {
+  const store = await createTestStore();
+  const app = await renderApp({ store, path: `/team/${store.users.staff.id}` });
+
+  await pressControl('Share sign-in details');
+
+  expect(app.services.sharing.shareText).toHaveBeenCalledWith(
+    expect.stringContaining(`Store address: ${store.address}\nE-mail: ${store.users.staff.email}`),
+  );
+});
+
 test("another user's e-mail address is an error under its field", async () => {
   const store = await createTestStore();
   await renderApp({ store, path: '/team/new' });

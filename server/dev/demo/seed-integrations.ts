@@ -4,7 +4,7 @@ import type { StoreContext } from '../../src/context.ts';
 import { toApiError } from '../../src/http/error-handler.ts';
 import { runImportSync } from '../../src/modules/external-records/run-import-sync.ts';
 import { runStorefrontSync } from '../../src/modules/external-records/run-storefront-sync.ts';
-import type { ExternalBuyer, ExternalOrder } from '../../src/modules/external-records/schemas.ts';
+import type { ExternalOrder } from '../../src/modules/external-records/schemas.ts';
 import { upsertCustomers } from '../../src/modules/external-records/upsert-customers.ts';
 import { upsertFailedPayments } from '../../src/modules/external-records/upsert-failed-payments.ts';
 import { upsertOrders } from '../../src/modules/external-records/upsert-orders.ts';
@@ -17,6 +17,7 @@ import type { OrderStatus } from '../../src/modules/orders/order-status.ts';
 import { computeTotals } from '../../src/modules/sales-documents/totals.ts';
 import { DEMO_PRODUCTS, getDemoProduct } from './demo-products.ts';
 import { createPastContext, type DemoStore } from './demo-store.ts';
+import { buildWebBuyer, getWebBuyerName } from './demo-web-buyers.ts';
 import { HISTORY_DAY_COUNT } from './seed-order-history.ts';
 
 interface WebOrder {
@@ -32,12 +33,8 @@ interface WebOrder {
 const FIRST_RECENT_ORDER_NUMBER = 4801;
 const LAST_HISTORY_DAY = 8;
 const DAYS_BETWEEN_ORDERS = 3;
-const REGULAR_BUYER_NAMES = [
-  'Alder Street Bikes',
-  'Foghorn Signs',
-  'Marsh Lane Pottery',
-  'Beacon Stage Sets',
-];
+const ORDERS_PER_NEW_BUYER = 2;
+const GUEST_PROBABILITY = 0.15;
 
 const RECENT_ORDERS: WebOrder[] = [
   {
@@ -104,26 +101,37 @@ export async function seedIntegrations(demo: DemoStore): Promise<void> {
   );
 }
 
-/** Writes one batch: a request per order would take seconds. Every fifth buyer is a guest. */
+/** Writes one batch: a request per order would take seconds. */
 async function seedWebOrderHistory(demo: DemoStore): Promise<void> {
   const orderCount = Math.floor((HISTORY_DAY_COUNT - LAST_HISTORY_DAY) / DAYS_BETWEEN_ORDERS);
   const orders = Array.from({ length: orderCount }, (_, index) => {
-    const daysAgo = LAST_HISTORY_DAY + index * DAYS_BETWEEN_ORDERS;
-    const context = createPastContext(
-      demo,
-      'owner',
-      daysAgo,
-      faker.number.float({ min: 6, max: 22 }),
-    );
-    const buyerName = REGULAR_BUYER_NAMES[index % (REGULAR_BUYER_NAMES.length + 1)];
+    const daysAgo = LAST_HISTORY_DAY + (orderCount - 1 - index) * DAYS_BETWEEN_ORDERS;
+    const hour = faker.number.float({ min: 6, max: 22 });
     const quantities = {
       [faker.helpers.arrayElement(DEMO_PRODUCTS).sku]: faker.number.int({ min: 1, max: 3 }),
     };
-    return buildOrder(context, { buyerName, quantities }, -1 - index);
+    return buildOrder(
+      createPastContext(demo, 'owner', daysAgo, hour),
+      { buyerName: pickBuyerName(index), quantities },
+      index - orderCount,
+    );
   });
+  const accounts = orders
+    .filter((_, index) => index % ORDERS_PER_NEW_BUYER === 0)
+    .map(({ customer, createdAt }) => ({ ...customer, registeredAt: createdAt }));
+
   await runImportSync(createPastContext(demo, 'owner', 0), { isDryRun: false }, async (sync) => {
-    await upsertOrders({ ...sync, source: 'storefront' }, orders.toReversed());
+    await upsertCustomers({ ...sync, source: 'storefront' }, accounts);
+    await upsertOrders({ ...sync, source: 'storefront' }, orders);
   });
+}
+
+/** Returns a buyer who registers with this order, an earlier buyer, or undefined for a guest. */
+function pickBuyerName(orderIndex: number): string | undefined {
+  const newestBuyerIndex = Math.floor(orderIndex / ORDERS_PER_NEW_BUYER);
+  if (orderIndex % ORDERS_PER_NEW_BUYER === 0) return getWebBuyerName(newestBuyerIndex);
+  if (faker.datatype.boolean(GUEST_PROBABILITY)) return undefined;
+  return getWebBuyerName(faker.number.int(newestBuyerIndex));
 }
 
 async function seedWebOrder(demo: DemoStore, webOrder: WebOrder, index: number): Promise<void> {
@@ -133,7 +141,7 @@ async function seedWebOrder(demo: DemoStore, webOrder: WebOrder, index: number):
 
   if (buyerName) {
     await runStorefrontSync(context, upsertCustomers, {
-      ...buildBuyer(buyerName),
+      ...buildWebBuyer(buyerName),
       registeredAt: context.now,
     });
   }
@@ -171,16 +179,11 @@ function buildOrder(
     createdAt: now,
     updatedAt: now,
     status,
-    customer: buyerName ? buildBuyer(buyerName) : null,
+    customer: buyerName ? buildWebBuyer(buyerName) : null,
     lines,
     currency: store.currency,
     paidAmount: isDeclined ? 0 : totals.total,
     paymentMethod: 'Card',
     refundedAmount: 0,
   };
-}
-
-function buildBuyer(name: string): ExternalBuyer & { externalId: string } {
-  const handle = name.replaceAll(' ', '').toLowerCase();
-  return { externalId: handle, name, email: `hello@${handle}.example` };
 }

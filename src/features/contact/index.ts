@@ -1,1 +1,2 @@
 export { useContactLinks } from './useContactLinks';
+export { useTextSharing } from './useTextSharing';

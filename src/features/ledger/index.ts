@@ -1,5 +1,6 @@
 export { createAmountSchema } from './amountSchema';
 export { AllocationRow } from './components/AllocationRow';
+export { CollectionActionBar } from './components/CollectionActionBar';
 export { ContactButtons } from './components/ContactButtons';
 export { CorrectionSheet } from './components/CorrectionSheet';
 export { CustomerContactRow } from './components/CustomerContactRow';

@@ -48,6 +48,7 @@ export const invoices = pgTable(
     referenceInStore(table.storeId, table.orderId, orders),
     referenceInStore(table.storeId, table.customerId, customers),
     unique('invoices_order').on(table.storeId, table.orderId),
+    index('invoices_by_number').on(table.storeId, table.number),
     index('invoices_by_creation').on(table.storeId, table.createdAt, table.orderId),
     index('invoices_by_customer').on(
       table.storeId,

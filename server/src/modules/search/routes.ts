@@ -8,7 +8,8 @@ export const searchRoutes: Route[] = [
     method: 'get',
     path: '/api/search',
     operationId: 'searchStore',
-    summary: 'Find the five best matches among orders, quotes, customers, companies and products',
+    summary:
+      'Find the five best matches among orders, quotes, invoices, customers, companies and products',
     access: anyRoleAccess,
     query: storeSearchQuerySchema,
     response: searchResultsSchema,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { companySummarySchema } from '../companies/schemas.ts';
 import { customerSummarySchema } from '../customers/schemas.ts';
+import { invoiceSummarySchema } from '../invoices/schemas.ts';
 import { orderSummarySchema } from '../orders/schemas.ts';
 import { productSummarySchema } from '../products/schemas.ts';
 import { quoteSummarySchema } from '../quotes/schemas.ts';
@@ -12,6 +13,7 @@ export const searchResultsSchema = z
   .object({
     orders: z.array(orderSummarySchema),
     quotes: z.array(quoteSummarySchema),
+    invoices: z.array(invoiceSummarySchema),
     customers: z.array(customerSummarySchema),
     companies: z.array(companySummarySchema),
     products: z.array(productSummarySchema),

@@ -14,7 +14,14 @@ import { createQuote } from '../../../tests/support/quote-factories.ts';
 import { createTestStore, type TestStore } from '../../../tests/support/test-store.ts';
 import { issueNumbers } from '../sales-documents/document-numbers.ts';
 
-const NO_RESULTS = { orders: [], quotes: [], customers: [], companies: [], products: [] };
+const NO_RESULTS = {
+  orders: [],
+  quotes: [],
+  invoices: [],
+  customers: [],
+  companies: [],
+  products: [],
+};
 
 function searchStore({ staff }: TestStore, query: string) {
   return readBody(staff.get('/api/search').query({ query }));
@@ -165,6 +172,26 @@ describe('products and companies', () => {
     await createCompany(store, { name: 'Ada Group', taxId: '93-1234567' });
 
     expect((await searchStore(store, query)).companies).toMatchObject([{ name: 'Ada Group' }]);
+  });
+});
+
+describe('invoices', () => {
+  it.each(['INV-1002', 'inv1002', 'Invoice #1002', '1002'])(
+    'finds INV-1002 by %j',
+    async (query) => {
+      const store = await createTestStore();
+      await createOrder(store);
+      const { invoiceId } = await createOrder(store);
+
+      expect((await searchStore(store, query)).invoices).toMatchObject([{ id: invoiceId }]);
+    },
+  );
+
+  it("finds no invoice by an order's number", async () => {
+    const store = await createTestStore();
+    await createOrder(store);
+
+    expect((await searchStore(store, 'SO-1001')).invoices).toEqual([]);
   });
 });
 

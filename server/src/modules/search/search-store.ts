@@ -3,14 +3,16 @@ import { findCompanyIds, searchableCompanies } from '../companies/company-summar
 import { findCustomerIds, searchableCustomers } from '../customers/customer-summaries.ts';
 import { findProductIds, searchableProducts } from '../products/product-summaries.ts';
 import { findDocuments } from './find-documents.ts';
+import { findInvoices } from './find-invoices.ts';
 import type { SearchResults } from './schemas.ts';
 import { loadSummaries } from './searchable.ts';
 
 export async function searchStore(context: StoreContext, query: string): Promise<SearchResults> {
-  const [customerIds, companyIds, productIds] = await Promise.all([
+  const [customerIds, companyIds, productIds, invoices] = await Promise.all([
     findCustomerIds(context, query),
     findCompanyIds(context, query),
     findProductIds(context, query),
+    findInvoices(context, query),
   ]);
   const [documents, customers, companies, products] = await Promise.all([
     findDocuments(context, query, customerIds),
@@ -18,5 +20,5 @@ export async function searchStore(context: StoreContext, query: string): Promise
     loadSummaries(context, searchableCompanies, companyIds),
     loadSummaries(context, searchableProducts, productIds),
   ]);
-  return { ...documents, customers, companies, products };
+  return { ...documents, invoices, customers, companies, products };
 }

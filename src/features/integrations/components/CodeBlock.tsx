@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { IconButton, Text } from '@/components/ui';
-
-import { useTextSharing } from '../hooks/useTextSharing';
+import { useTextSharing } from '@/features/contact';
 
 interface CodeBlockProps {
   text: string;

@@ -5,9 +5,9 @@ import type { Integration } from '@/api/generated';
 import { replaceIntegrationKeyMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { ActionBar } from '@/components/layout';
 import { Button, useConfirm } from '@/components/ui';
+import { useTextSharing } from '@/features/contact';
 
 import { formatSetupText } from '../describeIntegration';
-import { useTextSharing } from '../hooks/useTextSharing';
 import { INTEGRATION_KINDS } from '../integrationKinds';
 
 interface IntegrationActionBarProps {

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 
 import { useDiscardConfirmation } from '@/components/layout';
 import { Button, ButtonGroup, Card, CardSection, Notice } from '@/components/ui';
+import { useTextSharing } from '@/features/contact';
 
-import { useTextSharing } from '../hooks/useTextSharing';
 import { CodeBlock } from './CodeBlock';
 
 export function SecretKeyCard({ secretKey }: { secretKey: string }): ReactElement {

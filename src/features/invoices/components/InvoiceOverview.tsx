@@ -41,7 +41,7 @@ export function InvoiceOverview({ invoice }: { invoice: Invoice }): ReactElement
       <Card>
         <CardSection>
           <AmountHeader
-            label={invoice.amountDue > 0 ? 'Outstanding' : 'Invoiced'}
+            label={invoice.amountDue > 0 ? 'Amount due' : 'Invoice total'}
             amount={invoice.amountDue || invoice.total}
             badge={getInvoiceBadge(invoice)}
             metadata={

@@ -37,7 +37,7 @@ export function VoidPaymentSheet({ payment, onClose }: VoidPaymentSheetProps): R
     <FormSheet
       isDestructive
       title="Void this payment?"
-      message={`It will leave every total${invoiceEffect}. This can't be undone.`}
+      message={`It will no longer count as money received${invoiceEffect}. This can't be undone.`}
       submitLabel={`Void ${formatMoney(payment.amount)}`}
       onSubmit={() =>
         voiding.mutate({ path: { id: payment.id }, body: { reason: selectedReason } })

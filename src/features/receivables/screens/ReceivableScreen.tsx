@@ -2,27 +2,21 @@ import { useQuery } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useOfflineReason, usePagedList } from '@/api';
+import { usePagedList } from '@/api';
 import type { Receivable } from '@/api/generated';
 import {
   getReceivableOptions,
   listInvoicesInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar } from '@/components/layout';
 import { Card, EmptyState, SectionHeader, TextLink } from '@/components/ui';
-import { usePermissions } from '@/features/auth';
 import { SharePdfButton } from '@/features/documents';
 import { InvoiceRow } from '@/features/invoices';
-import {
-  CustomerContactRow,
-  openAssignment,
-  RecordPaymentButton,
-  UnappliedPayments,
-} from '@/features/ledger';
+import { CustomerContactRow, openAssignment, UnappliedPayments } from '@/features/ledger';
 import { DetailScreen, PagedListBody, QueryContent } from '@/features/navigation';
 import { useFormatters } from '@/utils';
 
 import { AgingCard } from '../components/AgingCard';
+import { ReceivableActionBar } from '../components/ReceivableActionBar';
 
 function ReceivableOverview({ receivable }: { receivable: Receivable }): ReactElement {
   const { formatMoney } = useFormatters();
@@ -55,8 +49,6 @@ export function ReceivableScreen(): ReactElement {
   const invoices = usePagedList(
     listInvoicesInfiniteOptions({ query: { customerId, filter: 'open' } }),
   );
-  const { canManagePayments } = usePermissions();
-  const offlineReason = useOfflineReason('record payments');
 
   return (
     <DetailScreen
@@ -82,11 +74,7 @@ export function ReceivableScreen(): ReactElement {
                 />
               }
             />
-            {canManagePayments && (
-              <ActionBar disabledReason={offlineReason}>
-                <RecordPaymentButton customerId={customerId} />
-              </ActionBar>
-            )}
+            <ReceivableActionBar receivable={receivable} />
           </>
         )}
       </QueryContent>

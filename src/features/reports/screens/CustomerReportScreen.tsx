@@ -12,12 +12,20 @@ import { PeriodToolbar } from '../components/PeriodToolbar';
 import { RankingList } from '../components/RankingList';
 import { usePeriodSelection } from '../hooks/usePeriodSelection';
 
-function CustomerCountsCard({ report }: { report: CustomerReport | undefined }): ReactElement {
-  const counts = [
-    { label: 'Customers', count: report?.customerCount },
-    { label: 'New', count: report?.newCustomerCount },
-    { label: 'Returning', count: report?.returningCustomerCount },
-  ];
+interface CustomerCountsCardProps {
+  report: CustomerReport | undefined;
+  /** No order precedes all time, so it has no split into new and returning customers. */
+  isAllTime: boolean;
+}
+
+function CustomerCountsCard({ report, isAllTime }: CustomerCountsCardProps): ReactElement {
+  const counts = isAllTime
+    ? [{ label: 'Customers who have ordered', count: report?.customerCount }]
+    : [
+        { label: 'Customers', count: report?.customerCount },
+        { label: 'New', count: report?.newCustomerCount },
+        { label: 'Returning', count: report?.returningCustomerCount },
+      ];
   return (
     <Card padded>
       <StatGroup
@@ -53,7 +61,12 @@ export function CustomerReportScreen(): ReactElement {
       <PeriodToolbar selection={selection} />
       <RankingList
         list={customers}
-        header={<CustomerCountsCard report={customers.data} />}
+        header={
+          <CustomerCountsCard
+            report={customers.data}
+            isAllTime={selection.query.period === 'all'}
+          />
+        }
         getValue={(customer) => customer.totalSales}
         getRowProps={getRowProps}
         emptyIcon="people-outline"

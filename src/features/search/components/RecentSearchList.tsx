@@ -18,7 +18,7 @@ export function RecentSearchList({
       <EmptyState
         icon="search-outline"
         title="Find anything"
-        message="Search orders, quotes, customers, companies and products by name, number, phone, e-mail or SKU."
+        message="Search orders, quotes, invoices, customers, companies and products by name, number, phone, e-mail or SKU."
       />
     );
   }

@@ -3,6 +3,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Notice, SectionHeader } from '@/components/ui';
+import { InvoiceRow } from '@/features/invoices';
 import { getEntryHref } from '@/features/offline';
 import { OrderRow } from '@/features/orders';
 import { CompanyRow, CustomerRow, ProductRow } from '@/features/pickers';
@@ -56,6 +57,11 @@ function DocumentGroups({ matches }: Pick<ResultGroupsProps, 'matches'>): ReactE
       <ResultGroup title="Quotes">
         {matches.quotes.map((quote) => (
           <QuoteRow key={quote.id} quote={quote} />
+        ))}
+      </ResultGroup>
+      <ResultGroup title="Invoices">
+        {matches.invoices.map((invoice) => (
+          <InvoiceRow key={invoice.id} invoice={invoice} />
         ))}
       </ResultGroup>
     </>
@@ -112,7 +118,7 @@ export function ResultGroups({ query, matches }: ResultGroupsProps): ReactElemen
         <Notice
           tone="neutral"
           icon="cloud-offline-outline"
-          message="These are the customers and products saved on this phone. Orders, quotes and companies need a connection."
+          message="These are the customers and products saved on this phone. Orders, quotes, invoices and companies need a connection."
         />
       )}
     </>

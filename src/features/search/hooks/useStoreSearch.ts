@@ -33,6 +33,7 @@ export function useStoreSearch(query: string | undefined): QueryState<StoreMatch
   const catalogMatches: StoreMatches = {
     orders: [],
     quotes: [],
+    invoices: [],
     companies: [],
     pendingCustomers,
     customers: useOfflineCustomers(query).slice(0, MATCHES_PER_GROUP),

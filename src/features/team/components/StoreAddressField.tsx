@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { DetailField } from '@/components/ui';
-import { useSession } from '@/features/auth';
+
+import { useStoreAddress } from '../hooks/useStoreAddress';
 
 export function StoreAddressField(): ReactElement {
-  const { baseUrl, store } = useSession();
-  const host = baseUrl.replace(/^https?:\/\//, '');
+  const storeAddress = useStoreAddress();
   return (
-    <DetailField
-      icon="globe-outline"
-      label="Store address for signing in"
-      value={`${host}/${store.slug}`}
-    />
+    <DetailField icon="globe-outline" label="Store address for signing in" value={storeAddress} />
   );
 }

@@ -15,11 +15,13 @@ import { DeletionRequestCard } from '../components/DeletionRequestCard';
 import { MemberActionBar } from '../components/MemberActionBar';
 import { MemberBadges } from '../components/MemberBadges';
 import { RoleSection } from '../components/RoleSection';
+import { ShareSignInRow } from '../components/ShareSignInRow';
 import { StoreAddressField } from '../components/StoreAddressField';
 import { ROLES } from '../roles';
 
 function MemberCard({ member }: { member: TeamMember }): ReactElement {
   const { formatInlineDate } = useFormatters();
+  const isCurrentUser = useSession().user.id === member.id;
   return (
     <Card>
       <CardSection>
@@ -33,6 +35,7 @@ function MemberCard({ member }: { member: TeamMember }): ReactElement {
       </CardSection>
       <DetailField icon="mail-outline" label="E-mail" value={member.email} />
       {member.active && <StoreAddressField />}
+      {member.active && !isCurrentUser && <ShareSignInRow member={member} />}
     </Card>
   );
 }
