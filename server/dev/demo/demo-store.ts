@@ -1,4 +1,6 @@
-import { addMinutes, min, subMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { min } from 'date-fns/min';
+import { subMinutes } from 'date-fns/subMinutes';
 import { addCalendarDays, getStartOfDay, toLocalDate } from '../../src/calendar/dates.ts';
 import type { UserContext } from '../../src/context.ts';
 import type { Dependencies } from '../../src/dependencies.ts';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { faker } from '@faker-js/faker/locale/base';
-import { isWeekend, parseISO } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
 import { sumBy } from '../../src/db/rows.ts';
 import { changeOrderStatus } from '../../src/modules/orders/change-order-status.ts';
 import { createOrder } from '../../src/modules/orders/create-order.ts';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { faker } from '@faker-js/faker/locale/base';
-import { isWeekend, parseISO } from 'date-fns';
+import { isWeekend } from 'date-fns/isWeekend';
+import { parseISO } from 'date-fns/parseISO';
 import { getLocalHour } from '../../src/calendar/local-time.ts';
 import { insertRows } from '../../src/db/bulk-writes.ts';
 import { sumBy } from '../../src/db/rows.ts';

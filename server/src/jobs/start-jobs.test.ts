@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { TestClock } from 'pg-boss';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/databases.ts';

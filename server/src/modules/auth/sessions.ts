@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, addSeconds } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addSeconds } from 'date-fns/addSeconds';
 import { and, eq, gt, ne } from 'drizzle-orm';
 import type { Context, StoreContext } from '../../context.ts';
 import { runInTransaction } from '../../db/transaction.ts';

@@ -1,4 +1,8 @@
-import { addDays, addMonths, addWeeks, addYears, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { addYears } from 'date-fns/addYears';
+import { parseISO } from 'date-fns/parseISO';
 import { addCalendarDays, formatCalendarDate } from '../../calendar/dates.ts';
 import { type DateRange, getPeriodRange, type Period } from '../../calendar/periods.ts';
 import type { ResolvedPeriod } from '../metrics/schemas.ts';

@@ -1,4 +1,6 @@
-import { parseISO, subWeeks, subYears } from 'date-fns';
+import { parseISO } from 'date-fns/parseISO';
+import { subWeeks } from 'date-fns/subWeeks';
+import { subYears } from 'date-fns/subYears';
 import { formatCalendarDate } from '../../calendar/dates.ts';
 import { type DateRange, getPeriodRange, type Period } from '../../calendar/periods.ts';
 import type { ResolvedPeriod } from '../metrics/schemas.ts';

@@ -3,10 +3,8 @@ import type { StoreContext, UserContext } from '../../context.ts';
 import type { Database } from '../../db/database.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { users } from '../users/tables.ts';
+import { MAX_UNREAD_COUNT } from '../unread-counts/max-unread-count.ts';
 import { unreadMessages } from './tables.ts';
-
-/** A badge shows "99+" from here, and stopping keeps the cost independent of the history. */
-const MAX_UNREAD_COUNT = 100;
 
 /** A subquery that counts a user's unread messages, in one conversation or in all. */
 export function selectUnreadCount(

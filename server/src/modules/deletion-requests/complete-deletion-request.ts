@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, isNull, lte } from 'drizzle-orm';
 import type { Context, StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';

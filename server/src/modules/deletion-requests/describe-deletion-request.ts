@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { isLastOwner } from '../users/change-team.ts';
 import type { User } from '../users/tables.ts';
 import type { DeletionRequestDetail } from './schemas.ts';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { sumBy } from '../../db/rows.ts';
 import type { Invoice } from '../invoices/tables.ts';
 import { allocatePayment } from '../ledger/allocations.ts';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { StoreContext } from '../../context.ts';
 import { ApiError, createInputError } from '../../http/api-error.ts';
 import type { ErrorCode } from '../../http/error-codes.ts';

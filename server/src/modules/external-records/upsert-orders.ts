@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import { voidInvoice } from '../ledger/void-invoice.ts';
 import type { OrderStatus } from '../orders/order-status.ts';
 import { addOrder } from './add-order.ts';

@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, lt, or } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';

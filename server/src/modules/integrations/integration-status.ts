@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import type { Context } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import type { ApiError } from '../../http/api-error.ts';

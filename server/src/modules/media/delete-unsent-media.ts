@@ -1,6 +1,6 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { and, isNull, lt } from 'drizzle-orm';
 import type { Context } from '../../context.ts';
 import { getIncomingDirectory, getMediaPaths, removeMediaFiles } from './media-files.ts';

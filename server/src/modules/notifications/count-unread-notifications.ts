@@ -1,9 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { UserContext } from '../../context.ts';
+import { MAX_UNREAD_COUNT } from '../unread-counts/max-unread-count.ts';
 import { notifications } from './tables.ts';
-
-/** A badge shows "99+" from here, and stopping keeps the cost independent of the history. */
-const MAX_UNREAD_COUNT = 100;
 
 export async function countUnreadNotifications({
   database,

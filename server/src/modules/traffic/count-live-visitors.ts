@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';

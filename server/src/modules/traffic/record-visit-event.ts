@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { lte, type SQL, sql } from 'drizzle-orm';
 import { getLocalHour, HOURS_PER_DAY } from '../../calendar/local-time.ts';
 import { getToday, type StoreContext } from '../../context.ts';

@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { DateOrder } from '../schemas.ts';
 
