@@ -25,6 +25,8 @@ export const browserServices: Services = {
   imageCompressor: browserImageCompressor,
   uploader: browserUploader,
   sharing: browserSharing,
+  // The browser's stand-ins write no files.
+  fileCache: { clearFiles: () => Promise.resolve() },
   pushGateway: createScriptedPushGateway(),
   notificationTray: createMemoryNotificationTray(),
   homeWidget: createMemoryHomeWidget(),

@@ -49,7 +49,14 @@ export function toApiError(error: unknown): ApiError {
   return createApiError(isTimeout ? 'timeout' : 'network');
 }
 
+/** Some reverse proxies answer 404, without the API's error body, while the server restarts. */
+export function isProxyNotFound({ status, code }: ApiError): boolean {
+  return status === 404 && code === null;
+}
+
 /** True when the failure leaves open whether the server is reachable at all. */
-export function isConnectionError({ kind, status }: ApiError): boolean {
-  return kind === 'network' || kind === 'timeout' || (status !== null && status >= 502);
+export function isConnectionError(error: ApiError): boolean {
+  const { kind, status } = error;
+  if (status === null) return kind === 'network' || kind === 'timeout';
+  return status >= 502 || isProxyNotFound(error);
 }

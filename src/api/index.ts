@@ -27,5 +27,5 @@ export { QueryProvider } from './QueryProvider';
 export { refreshQueries } from './refreshQueries';
 export { sendUpload, type UploadOptions } from './sendUpload';
 export type { Session } from './sessionStorage';
-export { getSession, subscribeToSignOut } from './sessionStore';
+export { getSession } from './sessionStore';
 export { getCacheKey, logStorageError, parseStoredJson } from './storage';

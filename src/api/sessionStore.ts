@@ -75,10 +75,3 @@ export async function endSession(signOutReason: SignOutReason): Promise<void> {
   useSessionStore.setState({ session: null, signOutReason });
   await deletion;
 }
-
-/** Calls `listener` on any sign-out, before the signed-in screens unmount. */
-export function subscribeToSignOut(listener: () => void): () => void {
-  return useSessionStore.subscribe((state, previousState) => {
-    if (previousState.session && !state.session) listener();
-  });
-}

@@ -1,13 +1,15 @@
 import { useEffect } from 'react';
 
+import { logStorageError } from '@/api';
 import { clearWidget } from '@/features/widget';
 import { useServices, type Services } from '@/services';
 
-/** Removes the store's data from the home screen and the tray, and ends the background task. */
+/** Removes the store's data from the widget, the tray and the file cache, and ends the background task. */
 export async function cleanUpAfterSignOut(services: Services): Promise<void> {
   await Promise.all([
     clearWidget(services.homeWidget),
     services.notificationTray.dismissAllAlerts(),
+    services.fileCache.clearFiles().catch(logStorageError),
   ]);
   // Last, because the background task itself can be the caller.
   await services.pushGateway.unregister();

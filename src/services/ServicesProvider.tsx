@@ -1,5 +1,6 @@
 import { createContext, use, type ComponentType, type ReactElement, type ReactNode } from 'react';
 
+import type { FileCache } from './fileCache';
 import type { FilePicker } from './filePicker';
 import type { ImageCompressor } from './imageCompressor';
 import type { DatePickerProps } from './NativeDatePicker';
@@ -26,6 +27,7 @@ export interface Services {
   imageCompressor: ImageCompressor;
   uploader: Uploader;
   sharing: Sharing;
+  fileCache: FileCache;
   pushGateway: PushGateway;
   notificationTray: NotificationTray;
   homeWidget: HomeWidget;

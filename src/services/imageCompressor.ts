@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { Image } from 'react-native-compressor';
 
+import { getCacheDirectory } from './fileCache';
 import {
   getCompressedSideLength,
   JPEG_QUALITY,
@@ -27,6 +28,7 @@ export const nativeImageCompressor: ImageCompressor = {
     });
     // Android returns the original when the JPEG is larger, so the type is read from the result.
     const file = new File(uri);
+    await file.move(getCacheDirectory('photos'), { overwrite: true });
     return {
       uri: file.uri,
       name: replaceExtension(photo.name, file.extension),

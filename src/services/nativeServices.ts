@@ -1,3 +1,4 @@
+import { nativeFileCache } from './fileCache';
 import { nativeFilePicker } from './filePicker';
 import { nativeImageCompressor } from './imageCompressor';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -24,6 +25,7 @@ export const nativeServices: Services = {
   imageCompressor: nativeImageCompressor,
   uploader: nativeUploader,
   sharing: nativeSharing,
+  fileCache: nativeFileCache,
   pushGateway: createServerPushGateway(nativePushPlatform),
   notificationTray: nativeNotificationTray,
   homeWidget: nativeHomeWidget,

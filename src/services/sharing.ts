@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { getCacheDirectory } from './fileCache';
 import { sanitizeFileName } from './localFile';
 
 const PAPER_SIZE_POINTS = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
@@ -27,11 +28,9 @@ export interface Sharing {
 // iOS ignores the CSS `@page` margin, and Android ignores this option.
 const PDF_MARGIN_POINTS = { top: 36, right: 36, bottom: 36, left: 36 };
 
-// The receiving app may read the file after the sheet closes, so the system purges it, not the app.
+// The receiving app may read the file after the sheet closes, so it stays until sign-out.
 function getCacheFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  directory.create({ idempotent: true });
-  return new File(directory, sanitizeFileName(fileName));
+  return new File(getCacheDirectory('shared'), sanitizeFileName(fileName));
 }
 
 export const nativeSharing: Sharing = {

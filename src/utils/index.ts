@@ -2,6 +2,7 @@ export { addCalendarDays, addCalendarMonths, countDaysBetween } from './calendar
 export type { CalendarDate, Instant } from './calendarDates';
 export { FormatProvider, useFormatters, useOptionalFormatters } from './FormatProvider';
 export { createFormatters, type Formatters } from './formatters';
+export { KEEP_EDITS } from './keepEdits';
 export {
   deviceLocale,
   formatCompactNumber,

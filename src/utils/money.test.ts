@@ -56,6 +56,9 @@ describe('parseMoney', () => {
   test.each([
     ['19.99', 1999, dollars],
     ['18.60', 18_600, dinars],
+    ['18.605', 18_605, { ...dinars, locale: 'fr-TN' }],
+    ['1.234,5', 1_234_500, { ...dinars, locale: 'de-DE' }],
+    ['1,234', 1_234_000, dinars],
     ['123,00', 12_300, euros],
     ['1.234,56', 123_456, euros],
     ['1.234', 123_400, euros],

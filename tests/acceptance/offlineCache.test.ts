@@ -132,6 +132,18 @@ describe('a failed read', () => {
     expect(screen.getByText(ORDER_ROW)).toBeVisible();
   });
 
+  test("keeps a cached record visible after a reverse proxy's 404", async () => {
+    const { store, order, proxy } = await createStoreWithOrder();
+    const app = await renderApp({ store, path: `/orders/${order.id}` });
+    await waitUntilCached('getOrder');
+
+    proxy.setFaultRule(() => 404);
+    await app.restart(`/orders/${order.id}`);
+
+    expect(await screen.findByText(OFFLINE_BANNER)).toBeVisible();
+    expect(screen.getByText('Claw hammer')).toBeVisible();
+  });
+
   test('describes a 403 as a limit of the role', async () => {
     const { store, proxy } = await createStoreWithOrder();
     proxy.setFault('GET /api/orders', 403);

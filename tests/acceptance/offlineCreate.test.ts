@@ -12,6 +12,7 @@ import {
 import { startFaultProxy } from '@tests/support/faultProxy';
 import { countStoreRecords, queryStoreDatabase } from '@tests/support/storeDatabase';
 import { loadStoredQueue } from '@tests/support/storedQueue';
+import { waitForCatalog } from '@tests/support/waitForCatalog';
 
 const setItem = jest.mocked(AsyncStorage.setItem);
 const writeItem = setItem.getMockImplementation()!;
@@ -31,7 +32,7 @@ async function launchSyncedApp(path = '/more') {
   await addProduct(store);
   const proxy = await startFaultProxy(store);
   const app = await renderApp({ store: proxy.store, path });
-  await waitFor(async () => expect((await AsyncStorage.getAllKeys()).join()).toMatch(/:catalog/));
+  await waitForCatalog();
 
   return {
     app,
@@ -194,6 +195,19 @@ describe('online', () => {
     await pressControl('Confirm $12.00');
 
     expect(await screen.findByText('Order SO-1001')).toBeVisible();
+  });
+
+  test('closing the editor during a save does not offer to discard the queued order', async () => {
+    const { app, proxy, fillOrderForm } = await launchSyncedApp();
+    await fillOrderForm();
+    proxy.setFault('POST /api/orders', 'holdResponse');
+    await pressControl('Save order');
+    await waitFor(() => expect(proxy.routes).toContain('POST /api/orders'));
+
+    await pressControl('Close');
+
+    expect(screen.queryByText('Discard changes?')).not.toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/more');
   });
 
   test('a sent order stays in a list that could not reload', async () => {

@@ -149,6 +149,19 @@ describe('assigning', () => {
     expect(await findRow(/^Assign \$25\.00/)).toBeEnabled();
   });
 
+  test('a refetched proposal adds nothing to amounts that the user has edited', async () => {
+    const { store, addOrder, addPayment } = await createTestAccount();
+    await addOrder(6000);
+    const payment = await addPayment(10_000);
+    await renderApp({ store, path: `/payments/${payment.id}/assign` });
+    await fillField('Amount for INV-1001', '25');
+
+    await addOrder(1500);
+
+    expect(await screen.findByLabelText('Amount for INV-1002')).toHaveDisplayValue('');
+    expect(screen.getByRole('button', { name: 'Assign $25.00' })).toBeEnabled();
+  });
+
   test('is disabled offline', async () => {
     const { store, addOrder, addPayment } = await createTestAccount();
     await addOrder(6000);

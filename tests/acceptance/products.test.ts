@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { listProducts } from '@/api/generated';
+import { listProducts, updateLocation } from '@/api/generated';
 import {
   addProduct,
   createTestStore,
@@ -126,6 +126,19 @@ describe('locations', () => {
     await pressControl('Save location');
 
     expect(await screen.findByRole('heading', { name: 'Warehouse' })).toBeVisible();
+  });
+
+  test("the editor takes over another user's change to a field that was not edited", async () => {
+    const store = await createTestStore();
+    const { id, name } = await addLocation(store);
+    await renderApp({ store, path: `/locations/${id}/edit` });
+    await fillField('Name', 'Warehouse');
+
+    const body = { name, addressText: '4 Dock Road' };
+    await updateLocation({ client: store.client, path: { id }, body });
+
+    expect(await screen.findByDisplayValue('4 Dock Road')).toBeVisible();
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Warehouse');
   });
 
   test('deactivating a location moves its stock to the chosen one', async () => {

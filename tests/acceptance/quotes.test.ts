@@ -148,6 +148,25 @@ describe('quote actions', () => {
     expect((await getConvertedOrder(store, quote.id)).locationName).toBe('Depot');
   });
 
+  test('a quote that changes while its conversion is being confirmed is not converted', async () => {
+    const store = await createTestStore();
+    const quote = await addSentQuote(store);
+    await renderApp({ store, path: `/quotes/${quote.id}` });
+    await pressControl('Convert to order');
+    // One statement, since between an edit and the next send the quote would offer no conversion.
+    await queryStoreDatabase(
+      store,
+      "update quotes set notes = 'Repriced', version = version + 1 where store_id = $1",
+    );
+    // Any write through the API makes the open screen refetch.
+    await addCustomer(store);
+    await screen.findByText('Repriced', { includeHiddenElements: true });
+
+    await pressControl('Create order');
+
+    expect(await screen.findByText(/^Someone else just edited this quote/)).toBeOnTheScreen();
+  });
+
   test('cancelling takes a confirmation', async () => {
     const store = await createTestStore();
     const quote = await addQuote(store);

@@ -75,6 +75,7 @@ export function createTestServices() {
       sharePdf: jest.fn().mockResolvedValue(undefined),
       shareDownload: jest.fn().mockResolvedValue(undefined),
     }),
+    fileCache: { clearFiles: jest.fn().mockResolvedValue(undefined) },
     pushGateway: createScriptedPushGateway(),
     notificationTray: createMemoryNotificationTray(),
     homeWidget: createMemoryHomeWidget(),

@@ -6,6 +6,7 @@ import { ThemeProvider } from '@/theme';
 
 import { ConfirmProvider } from '../ui/overlays/ConfirmProvider';
 import { FeedbackProvider } from '../ui/overlays/FeedbackProvider';
+import { OverlayBackground } from '../ui/overlays/OverlayBackground';
 
 /** The providers that the design system's components require. */
 export function UiProvider({ children }: PropsWithChildren): ReactElement {
@@ -14,7 +15,9 @@ export function UiProvider({ children }: PropsWithChildren): ReactElement {
       <KeyboardProvider>
         <ThemeProvider>
           <FeedbackProvider>
-            <ConfirmProvider>{children}</ConfirmProvider>
+            <ConfirmProvider>
+              <OverlayBackground>{children}</OverlayBackground>
+            </ConfirmProvider>
           </FeedbackProvider>
         </ThemeProvider>
       </KeyboardProvider>

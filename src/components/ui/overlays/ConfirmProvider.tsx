@@ -1,42 +1,63 @@
-import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useMemo, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { ConfirmDialog, type ConfirmOptions } from './ConfirmDialog';
 
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
+interface DialogControls {
+  openDialog: (callerId: string, options: ConfirmOptions) => Promise<boolean>;
+  closeDialog: (isConfirmed: boolean) => void;
+  /** Has no effect on another caller's dialog. */
+  cancelDialog: (callerId: string) => void;
+}
 
-const ConfirmContext = createContext<Confirm | null>(null);
+const ConfirmContext = createContext<DialogControls | null>(null);
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [options, setOptions] = useState<ConfirmOptions | null>(null);
-  const resolveRef = useRef<(isConfirmed: boolean) => void>(null);
+  const requestRef = useRef<{ callerId: string; resolve: (isConfirmed: boolean) => void }>(null);
 
-  const confirm = useCallback<Confirm>((nextOptions) => {
-    Keyboard.dismiss();
-    resolveRef.current?.(false);
-    setOptions(nextOptions);
-    return new Promise((resolve) => {
-      resolveRef.current = resolve;
-    });
+  const controls = useMemo<DialogControls>(() => {
+    function closeDialog(isConfirmed: boolean): void {
+      requestRef.current?.resolve(isConfirmed);
+      requestRef.current = null;
+      setOptions(null);
+    }
+
+    return {
+      openDialog: (callerId, nextOptions) => {
+        Keyboard.dismiss();
+        closeDialog(false);
+        setOptions(nextOptions);
+        return new Promise((resolve) => {
+          requestRef.current = { callerId, resolve };
+        });
+      },
+      closeDialog,
+      cancelDialog: (callerId) => {
+        if (requestRef.current?.callerId === callerId) closeDialog(false);
+      },
+    };
   }, []);
 
-  function handleResult(isConfirmed: boolean): void {
-    setOptions(null);
-    resolveRef.current?.(isConfirmed);
-  }
-
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={controls}>
       {children}
-      {options && <ConfirmDialog {...options} onResult={handleResult} />}
+      {options && <ConfirmDialog {...options} onResult={controls.closeDialog} />}
     </ConfirmContext>
   );
 }
 
-/** The returned function resolves to false when its dialog is cancelled, dismissed or replaced. */
-export function useConfirm(): Confirm {
-  const confirm = useContext(ConfirmContext);
-  if (!confirm) throw new Error('useConfirm requires a UiProvider ancestor');
-  return confirm;
+/**
+ * The returned function resolves to false when its dialog is cancelled, dismissed or replaced, and
+ * when the calling component unmounts.
+ */
+export function useConfirm(): (options: ConfirmOptions) => Promise<boolean> {
+  const controls = useContext(ConfirmContext);
+  if (!controls) throw new Error('useConfirm requires a UiProvider ancestor');
+  const callerId = useId();
+
+  useEffect(() => () => controls.cancelDialog(callerId), [controls, callerId]);
+
+  return (options) => controls.openDialog(callerId, options);
 }

@@ -21,6 +21,8 @@ interface FormSheetProps {
   submitLabel: string;
   onSubmit: () => unknown;
   onClose: () => void;
+  /** Focus a field here. On Android, `autoFocus` runs before the window can show a keyboard. */
+  onShow?: () => void;
   /** Closing asks for confirmation while this is true. */
   isDirty: boolean;
   isSubmitting?: boolean;
@@ -85,6 +87,7 @@ export function FormSheet(props: FormSheetProps): ReactElement {
       navigationBarTranslucent
       animationType="fade"
       aria-label={props.title}
+      onShow={props.onShow}
       onRequestClose={requestClose}
     >
       <GestureHandlerRootView>

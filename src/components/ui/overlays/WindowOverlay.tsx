@@ -3,9 +3,11 @@ import { Platform } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { FullWindowOverlay } from 'react-native-screens';
 
+import { useHideBackground } from './OverlayBackground';
+
 interface WindowOverlayProps {
   children: ReactNode;
-  /** Confines VoiceOver to `children`. */
+  /** Confines VoiceOver and TalkBack to `children`. */
   isModal: boolean;
 }
 
@@ -14,6 +16,7 @@ interface WindowOverlayProps {
  * alone would be covered there. `children` get only the contexts above Paper's portal host.
  */
 export function WindowOverlay({ children, isModal }: WindowOverlayProps): ReactElement {
+  useHideBackground(isModal && Platform.OS === 'android');
   return (
     <Portal>
       {Platform.OS === 'ios' ? (

@@ -41,6 +41,17 @@ describe('ActionSheet', () => {
     expect(screen.queryByText('Edit')).toBeNull();
   });
 
+  test('TalkBack reaches the screen only while the sheet is closed', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await renderComponent(<Menu onEdit={jest.fn()} />);
+
+    await pressControl('More');
+    expect(screen.queryByRole('button', { name: 'More' })).toBeNull();
+
+    await pressControl('Edit');
+    expect(screen.getByRole('button', { name: 'More' })).toBeVisible();
+  });
+
   test("Android's back button closes the sheet and is consumed", async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
@@ -77,6 +88,17 @@ describe('useConfirm', () => {
 
     expect(onResult.mock.calls).toEqual([[expectedResult]]);
     expect(screen.queryByText('Void this payment?')).toBeNull();
+  });
+
+  test('the dialog is cancelled when its caller unmounts, as on a forced sign-out', async () => {
+    const onResult = jest.fn();
+    await renderComponent(<VoidButton onResult={onResult} />);
+    await pressControl('Start');
+
+    await screen.rerender(<Text>Sign in</Text>);
+
+    expect(screen.queryByText('Void this payment?')).toBeNull();
+    expect(onResult.mock.calls).toEqual([[false]]);
   });
 });
 

@@ -1,18 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 
-import { logStorageError, subscribeToSignOut, useIsOnline } from '@/api';
+import { useIsOnline } from '@/api';
 import { requireSession } from '@/api/accessToken';
 import { useRealtimeConnection } from '@/features/realtime';
 import { useServices } from '@/services';
 
 import { ChatRuntimeContext, createChatRuntime } from '../chatRuntime';
 import { useChatEvents } from '../hooks/useChatEvents';
-
-function clearPhotoCache(): void {
-  Image.clearDiskCache().catch(logStorageError);
-}
 
 /** Renders `children` once the user's drafts and unsent messages are restored. */
 export function ChatProvider({ children }: PropsWithChildren): ReactElement {
@@ -34,8 +29,6 @@ export function ChatProvider({ children }: PropsWithChildren): ReactElement {
     () => (isOnline ? () => runtime.outbox.abortAttempts() : undefined),
     [isOnline, runtime],
   );
-
-  useEffect(() => subscribeToSignOut(clearPhotoCache), []);
 
   return <ChatRuntimeContext value={runtime}>{isRestored && children}</ChatRuntimeContext>;
 }

@@ -12,10 +12,10 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useDiscardConfirmation } from '@/components/layout';
 import { EditorScreen, navigateBack, QueryContent } from '@/features/navigation';
+import { KEEP_EDITS } from '@/utils';
 
 import { companyFormSchema, toCompanyFormValues, toCompanyInput } from '../companyForm';
 import { CompanyForm } from '../components/CompanyForm';
-import { KEEP_EDITS, STALE_VERSION_MESSAGE } from '../concurrentEdits';
 
 function EditCompanyForm({ company }: { company: Company }): ReactElement {
   const { id, version } = company;
@@ -28,7 +28,6 @@ function EditCompanyForm({ company }: { company: Company }): ReactElement {
   const update = useApiMutation(updateCompanyMutation(), {
     form,
     successMessage: 'Company saved',
-    errorMessages: { stale_version: STALE_VERSION_MESSAGE },
     onSuccess: () => leaveWithoutConfirmation(navigateBack),
   });
 

@@ -13,10 +13,10 @@ import {
 import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
 import { Button } from '@/components/ui';
 import { EditorScreen, navigateBack, QueryContent } from '@/features/navigation';
+import { KEEP_EDITS } from '@/utils';
 
 import { CustomerFields } from '../components/CustomerFields';
 import { DuplicateNotices } from '../components/DuplicateNotices';
-import { KEEP_EDITS, STALE_VERSION_MESSAGE } from '../concurrentEdits';
 import { customerFormSchema, toCustomerFormValues, toCustomerInput } from '../customerForm';
 
 function EditCustomerForm({ customer }: { customer: Customer }): ReactElement {
@@ -31,7 +31,6 @@ function EditCustomerForm({ customer }: { customer: Customer }): ReactElement {
   const update = useApiMutation(updateCustomerMutation(), {
     form,
     successMessage: 'Customer saved',
-    errorMessages: { stale_version: STALE_VERSION_MESSAGE },
     onSuccess: () => leaveWithoutConfirmation(navigateBack),
   });
   const saveCustomer = form.handleSubmit((values) =>

@@ -42,7 +42,8 @@ function NewCustomerForm({ company }: { company?: CompanyChoice }): ReactElement
     ),
   });
   const { isDirty, isSubmitting } = form.formState;
-  const { leaveWithoutConfirmation } = useDiscardConfirmation(isDirty);
+  // Leaving does not cancel a submission, so there is nothing to discard during one.
+  const { leaveWithoutConfirmation } = useDiscardConfirmation(isDirty && !isSubmitting);
 
   function canSubmitToPicker(isPending: boolean): boolean {
     return requestId !== '' && !(isPending && excludePending);

@@ -13,6 +13,7 @@ import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout
 import { Button, TextField } from '@/components/ui';
 import { usePermissions } from '@/features/auth';
 import { ForbiddenState, navigateBack } from '@/features/navigation';
+import { KEEP_EDITS } from '@/utils';
 
 const locationFormSchema = z.object({
   name: z.string().trim().min(1, 'Enter a name'),
@@ -26,7 +27,8 @@ export function LocationForm({ location }: { location?: LocationSummary }): Reac
   const offlineReason = useOfflineReason('save a location');
   const form = useForm({
     resolver: zodResolver(locationFormSchema),
-    defaultValues: { name: location?.name ?? '', addressText: location?.addressText ?? '' },
+    values: { name: location?.name ?? '', addressText: location?.addressText ?? '' },
+    resetOptions: KEEP_EDITS,
   });
   const { leaveWithoutConfirmation } = useDiscardConfirmation(form.formState.isDirty);
   const mutationOptions = {

@@ -5,10 +5,10 @@ export type QueryView = 'data' | 'loading' | 'error' | 'forbidden' | 'notFound' 
 /** Chooses what a screen shows for `query`. Cached data wins unless the server now denies it. */
 export function useQueryView({ data, error, isPlaceholderData }: QueryState): QueryView {
   const isOnline = useIsOnline();
-  const status = error ? toApiError(error).status : null;
+  const apiError = error ? toApiError(error) : null;
 
-  if (status === 403) return 'forbidden';
-  if (status === 404) return 'notFound';
+  if (apiError?.status === 403) return 'forbidden';
+  if (apiError?.code === 'not_found') return 'notFound';
   // Placeholder data belongs to the previous filter, and offline nothing would replace it.
   if (data !== undefined && (isOnline || !isPlaceholderData)) return 'data';
   if (!isOnline) return 'notCached';

@@ -1,5 +1,6 @@
 import { logStorageError, toApiError, type ApiError } from '@/api';
 import { createMutex } from '@/api/createMutex';
+import { isProxyNotFound } from '@/api/errors';
 
 import type { OfflineQueue } from './OfflineQueue';
 import type { CreatedRecord, QueueEntry } from './queueEntry';
@@ -21,8 +22,10 @@ type AttemptResult = 'sent' | 'entryFailed' | 'connectionFailed';
 const PAUSING_STATUSES = [401, 408, 429];
 
 /** True when the failure is not specific to one entry, so the next would fail in the same way. */
-function pausesQueue({ kind, status }: ApiError): boolean {
-  return kind === 'network' || kind === 'timeout' || PAUSING_STATUSES.includes(status ?? 0);
+function pausesQueue(error: ApiError): boolean {
+  const { kind, status } = error;
+  if (status === null) return kind === 'network' || kind === 'timeout';
+  return PAUSING_STATUSES.includes(status) || isProxyNotFound(error);
 }
 
 function isRejection(error: ApiError): boolean {

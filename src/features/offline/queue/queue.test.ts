@@ -101,6 +101,7 @@ describe('sending', () => {
     ['a network failure', NETWORK_ERROR],
     ['a timeout', new RequestError(createApiError('timeout'))],
     ['a 429', createStatusError(429)],
+    ["a reverse proxy's 404", createStatusError(404)],
   ])('keeps the order and retries after %s', async (_name, error) => {
     const { sender, sendEntry, getAttemptedIds } = await launchWithCustomers('a', 'b');
     sendEntry.mockRejectedValueOnce(error);

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -40,19 +41,25 @@ function createAssignmentSchema(
   return z.object({ amounts: z.object(Object.fromEntries(amountSchemas)) });
 }
 
+function getProposedValues(invoices: ProposedInvoice[]): AssignmentValues {
+  const entries = invoices.map(({ id, proposedAmount }) => [id, proposedAmount || null] as const);
+  return { amounts: Object.fromEntries(entries) };
+}
+
 export function useAssignmentForm({ payment, invoices }: AllocationProposal): AssignmentFormState {
   const formatters = useFormatters();
   const { clientId } = useClientId();
-  const { control, formState, handleSubmit, setValue } = useForm<AssignmentValues>({
+  const { control, formState, handleSubmit, reset, setValue } = useForm<AssignmentValues>({
     mode: 'onChange',
     resolver: zodResolver(createAssignmentSchema(invoices, formatters)),
-    values: {
-      amounts: Object.fromEntries(
-        invoices.map(({ id, proposedAmount }) => [id, proposedAmount || null]),
-      ),
-    },
-    resetOptions: { keepDirtyValues: true },
+    defaultValues: getProposedValues(invoices),
   });
+  // A proposal's amounts depend on each other, so a refetched one is never merged with edits.
+  const applyProposal = useEffectEvent((proposedInvoices: ProposedInvoice[]) => {
+    if (!formState.isDirty) reset(getProposedValues(proposedInvoices));
+  });
+  useEffect(() => applyProposal(invoices), [invoices]);
+
   const amounts = useWatch({ control, name: 'amounts' });
   const { leaveWithoutConfirmation } = useDiscardConfirmation(formState.isDirty);
 

@@ -42,19 +42,24 @@ interface QuoteActions {
   openDuplicate: () => void;
 }
 
-export function useQuoteActions(quote: Quote): QuoteActions {
+/** With `version`, the server refuses to act on content that the user has not seen. */
+async function requestTransition({
+  quote,
+  action,
+  locationId,
+}: Transition & { quote: Quote }): Promise<Quote> {
   const { id, version } = quote;
+  const options = { path: { id }, body: { version, locationId }, throwOnError: true as const };
+  return (await TRANSITIONS[action].sendRequest(options)).data;
+}
+
+export function useQuoteActions(quote: Quote): QuoteActions {
+  const { id } = quote;
   // A cached quote can outlive its expiry date.
   const isPastExpiry = useFormatters().countDaysFromToday(quote.expiresAt) < 0;
   const permittedActions = isPastExpiry ? [] : quote.permittedActions;
   const shareQuote = useShareQuote();
   const offlineReason = useOfflineReason('change this quote');
-
-  // With `version`, the server refuses to act on content that this user has not seen.
-  async function requestTransition({ action, locationId }: Transition): Promise<Quote> {
-    const options = { path: { id }, body: { version, locationId }, throwOnError: true as const };
-    return (await TRANSITIONS[action].sendRequest(options)).data;
-  }
 
   const { mutate, isPending, variables } = useApiMutation(
     { mutationFn: requestTransition },
@@ -70,7 +75,8 @@ export function useQuoteActions(quote: Quote): QuoteActions {
   return {
     isReadOnly: permittedActions.length === 0,
     isPermitted: (action) => permittedActions.includes(action),
-    applyTransition: mutate,
+    // Binds this render's quote, because a refetch can replace it while a confirmation is open.
+    applyTransition: (transition) => mutate({ ...transition, quote }),
     pendingAction: isPending ? variables.action : undefined,
     offlineReason,
     openEditor: () => router.push(`/quotes/${id}/edit`),

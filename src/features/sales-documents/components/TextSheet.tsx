@@ -43,7 +43,7 @@ export function TextSheet(props: TextSheetProps): ReactElement {
     .string()
     .trim()
     .min(emptyTextMessage ? 1 : 0, emptyTextMessage);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setFocus } = useForm({
     defaultValues: { text: initialText },
     resolver: zodResolver(z.object({ text: textSchema })),
   });
@@ -52,10 +52,10 @@ export function TextSheet(props: TextSheetProps): ReactElement {
     <FormSheet
       {...sheetProps}
       isDirty={formState.isDirty}
+      onShow={() => setFocus('text')}
       onSubmit={handleSubmit(({ text }) => onSubmit(text))}
     >
       <TextField
-        autoFocus
         multiline
         control={control}
         name="text"

@@ -8,6 +8,7 @@ import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout
 import { Button, Card, MetadataText, ValueRow } from '@/components/ui';
 import { usePermissions, useSession } from '@/features/auth';
 import { DetailScreen, ForbiddenState, navigateBack } from '@/features/navigation';
+import { KEEP_EDITS } from '@/utils';
 
 import { SettingsFields } from '../components/SettingsFields';
 import { pickChangedSettings, settingsFormSchema, toFormValues } from '../settingsForm';
@@ -17,12 +18,10 @@ function SettingsForm(): ReactElement {
   const offlineReason = useOfflineReason('save settings');
   const form = useForm({
     resolver: zodResolver(settingsFormSchema),
-    // Fields that the user has not edited follow the store's current settings.
     values: toFormValues(store),
-    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+    resetOptions: KEEP_EDITS,
   });
-  const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
-  const { leaveWithoutConfirmation } = useDiscardConfirmation(isEdited);
+  const { leaveWithoutConfirmation } = useDiscardConfirmation(form.formState.isDirty);
   const update = useApiMutation(updateStoreSettingsMutation(), {
     form,
     successMessage: 'Settings saved',

@@ -48,7 +48,9 @@ export function DocumentEditor(props: DocumentEditorProps): ReactElement {
   const lines = useFieldArray({ control, name: 'lines' });
   const { chooseCustomer, addProducts } = useDocumentPickers(form, lines.append);
   const terms = useDocumentTerms(control, storedDocument);
-  const { leaveWithoutConfirmation } = useDiscardConfirmation(form.formState.isDirty);
+  const { isDirty, isSubmitting } = form.formState;
+  // Leaving does not cancel a submission, so there is nothing to discard during one.
+  const { leaveWithoutConfirmation } = useDiscardConfirmation(isDirty && !isSubmitting);
 
   async function saveDocument(values: ValidDocumentValues): Promise<void> {
     const totals = computeTotals(values, terms.taxRatePpm);
