@@ -40,6 +40,22 @@ test('a customer created from the picker takes the search text as their name and
   await waitForOrders(store, [{ customerName: 'Birch & Stone' }]);
 });
 
+test("adding the store's first product from the picker returns to the order", async () => {
+  const store = await createTestStore();
+  const customer = await addCustomer(store);
+  await renderApp({ store, path: `/orders/new?customerId=${customer.id}` });
+
+  await pressControl('Add product');
+  await fillField('Name', 'Claw hammer');
+  await fillField('SKU', 'HMR-16');
+  await fillField('Price', '20');
+  await pressControl('Save product');
+  await pressControl(/^Claw hammer/);
+  await pressControl('Save order');
+
+  await waitForOrders(store, [{ total: 2200 }]);
+});
+
 test('"Use this customer" picks the existing one instead of creating a duplicate', async () => {
   const store = await createTestStore();
   const customer = await addCustomer(store, { email: 'ada@example.com' });

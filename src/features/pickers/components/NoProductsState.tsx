@@ -10,7 +10,11 @@ export const ADD_PRODUCT_ACTION: Action = {
   onPress: () => router.push('/products/new'),
 };
 
-export function NoProductsState(): ReactElement {
+export function NoProductsState({
+  onAdd = ADD_PRODUCT_ACTION.onPress,
+}: {
+  onAdd?: Action['onPress'];
+}): ReactElement {
   const { canManageStore } = usePermissions();
   return (
     <EmptyState
@@ -21,7 +25,7 @@ export function NoProductsState(): ReactElement {
           ? 'Add one here, import a CSV file or connect your online store.'
           : 'The store owner can add products or connect the online store.'
       }
-      action={canManageStore ? ADD_PRODUCT_ACTION : undefined}
+      action={canManageStore ? { ...ADD_PRODUCT_ACTION, onPress: onAdd } : undefined}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { usePagedList } from '@/api';
@@ -44,6 +45,10 @@ function SelectableProductRow({
   );
 }
 
+function openEditor(): void {
+  router.push('/products/new?returnsToPicker=true');
+}
+
 export function ProductPickerScreen(): ReactElement {
   const { submitChoice } = useProductRequest();
   // Null until "Select several" is pressed: one tap then picks a product and closes.
@@ -85,7 +90,9 @@ export function ProductPickerScreen(): ReactElement {
             <SectionHeader title={query ? 'Results' : 'Recently used'} action={modeAction} />
           )
         }
-        emptyState={query ? <NoResultsState query={query} /> : <NoProductsState />}
+        emptyState={
+          query ? <NoResultsState query={query} /> : <NoProductsState onAdd={openEditor} />
+        }
       />
       {selection && (
         <ActionBar>

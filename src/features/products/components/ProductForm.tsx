@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -16,6 +16,7 @@ import {
   SwitchField,
   TextField,
 } from '@/components/ui';
+import { navigateBack } from '@/features/navigation';
 
 import { useConfirmExistingSku } from '../hooks/useConfirmExistingSku';
 import {
@@ -26,6 +27,7 @@ import {
 } from '../productForm';
 
 export function ProductForm({ locations }: { locations: LocationSummary[] }): ReactElement {
+  const { returnsToPicker } = useLocalSearchParams<{ returnsToPicker?: string }>();
   const { clientId } = useClientId();
   const offlineReason = useOfflineReason('add a product');
   const confirmExistingSku = useConfirmExistingSku();
@@ -39,7 +41,10 @@ export function ProductForm({ locations }: { locations: LocationSummary[] }): Re
     form,
     fieldMessages: { price: 'Enter a smaller price' },
     successMessage: ({ id }) => (id === clientId ? 'Product added' : 'Product updated'),
-    onSuccess: ({ id }) => leaveWithoutConfirmation(() => router.replace(`/products/${id}`)),
+    onSuccess: ({ id }) =>
+      leaveWithoutConfirmation(
+        returnsToPicker ? navigateBack : () => router.replace(`/products/${id}`),
+      ),
   });
 
   async function saveProduct(input: ProductInput): Promise<void> {
