@@ -76,7 +76,7 @@ test('a rejected entry stays with its reason while the valid ones are sent', asy
     await enqueueDraft(queue, buildOrderDraft(customer, lineProduct));
   }
 
-  await renderApp({ store, path: '/more' });
+  await renderApp({ store });
   await screen.findByText("1 record couldn't be sent");
   await pressControl('Review');
 
