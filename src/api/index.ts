@@ -9,11 +9,10 @@ export {
   RequestError,
   toApiError,
   type ApiError,
-  type ErrorDetails,
 } from './errors';
 export { useApiMutation } from './hooks/useApiMutation';
 export { useClientId } from './hooks/useClientId';
-export { useErrorFeedback, type ErrorFeedbackOptions } from './hooks/useErrorFeedback';
+export { useErrorFeedback } from './hooks/useErrorFeedback';
 export { useIsLaunchComplete } from './hooks/useIsLaunchComplete';
 export { useIsOnline, useOfflineReason } from './hooks/useIsOnline';
 export {
@@ -22,6 +21,8 @@ export {
   type PagedList,
   type QueryState,
 } from './hooks/usePagedList';
+export { useShareDownload } from './hooks/useShareDownload';
+export { useSheetMutation } from './hooks/useSheetMutation';
 export { invalidateServerData } from './queryClient';
 export { QueryProvider } from './QueryProvider';
 export { refreshQueries } from './refreshQueries';

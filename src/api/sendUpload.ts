@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Uploader, UploadRequest, UploadResponse } from '@/services';
 
-import { getAccessToken, handleUnauthorized } from './accessToken';
+import { getAccessToken, handleUnauthorized, requireSession } from './accessToken';
 import { createApiError, parseErrorResponse, RequestError } from './errors';
 import { parseStoredJson } from './storage';
 
@@ -14,11 +14,14 @@ export type UploadOptions = Required<Pick<UploadRequest, 'file' | 'onProgress' |
 /** Uploads as the signed-in user. Resolves with the response's JSON, or throws `RequestError`. */
 export async function sendUpload(
   uploader: Uploader,
-  request: UploadOptions & Pick<UploadRequest, 'url' | 'fields'>,
+  path: string,
+  request: UploadOptions & Pick<UploadRequest, 'fields'>,
 ): Promise<unknown> {
+  const url = requireSession().baseUrl + path;
   const accessToken = await getAccessToken();
   const { status, body } = await uploadWithIdleTimeout(uploader, {
     ...request,
+    url,
     headers: { Authorization: `Bearer ${accessToken}` },
   });
 

@@ -18,7 +18,7 @@ const tokensSchema = z.object({
   refreshToken: z.string(),
 });
 
-export type Profile = Pick<LoginResponse, 'user' | 'store'>;
+type Profile = Pick<LoginResponse, 'user' | 'store'>;
 
 /** The refresh token never rotates, so it identifies one sign-in. */
 export type Session = Profile & Omit<z.infer<typeof tokensSchema>, 'userId'>;

@@ -6,7 +6,7 @@ import type { LocalFile, LocalPhoto } from './localFile';
 
 export type PhotoSource = 'camera' | 'library';
 
-export type PhotoResult =
+type PhotoResult =
   { status: 'picked'; photos: LocalPhoto[] } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface FilePicker {

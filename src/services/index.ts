@@ -1,8 +1,8 @@
 // Implementations load native modules on import, so only an entry point imports them.
 export type { DatePickerProps } from './NativeDatePicker';
-export type { FilePicker, PhotoResult, PhotoSource } from './filePicker';
+export type { FilePicker, PhotoSource } from './filePicker';
 export type { ImageCompressor } from './imageCompressor';
-export type { LocalFile, LocalPhoto } from './localFile';
+export type { LocalFile } from './localFile';
 export type { NetworkStatus } from './networkStatus';
 export type { AlertTarget, NotificationTray, TrayAlert } from './notificationTray';
 export type { PushGateway, PushListener, PushPermissionStatus } from './pushGateway';

@@ -11,7 +11,7 @@ export interface LocalPhoto extends LocalFile {
   height: number;
 }
 
-export const MAX_PHOTO_SIDE_PIXELS = 2048;
+const MAX_PHOTO_SIDE_PIXELS = 2048;
 export const JPEG_QUALITY = 0.8;
 
 /** The longest side of `photo` after compression, which never upscales. */

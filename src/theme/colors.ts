@@ -13,7 +13,6 @@ export const lightColors = {
   textMuted: '#5B6472',
   primary: '#2563EB',
   primaryStrong: '#1D4ED8',
-  primarySoft: '#DBEAFE',
   onPrimary: '#FFFFFF',
   onPrimaryMuted: '#EBF3FF',
   positive: '#15803D',
@@ -23,7 +22,6 @@ export const lightColors = {
   scrim: '#00000085',
   mediaBackground: '#000000',
   chartLine: '#3B82F6',
-  chartFill: '#E7F0FE',
   chartComparison: '#8B95A5',
   info: '#1D4ED8',
   infoTint: '#EFF6FF',
@@ -49,10 +47,8 @@ export const darkColors: ThemeColors = {
   border: '#273449',
   text: '#F3F4F6',
   textMuted: '#9CA8BA',
-  primarySoft: '#172B4D',
   header: '#151E2E',
   scrim: '#000000A6',
-  chartFill: '#192A46',
   info: '#93C5FD',
   infoTint: '#172B4D',
   success: '#86EFAC',
@@ -74,8 +70,4 @@ export function getContentColor(colors: ThemeColors, tone: ContentTone): string 
   if (tone === 'default') return colors.text;
   if (tone === 'muted') return colors.textMuted;
   return colors[tone];
-}
-
-export function getTintColor(colors: ThemeColors, tone: Tone): string {
-  return colors[`${tone}Tint`];
 }

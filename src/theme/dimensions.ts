@@ -2,7 +2,7 @@ export const spacing = { gutter: 16, cardPadding: 14, rowGap: 8, sectionGap: 12 
 
 export const radii = { card: 16, control: 12, sheet: 24 } as const;
 
-export const sizes = { touchTarget: 44, input: 48, button: 50, floatingButton: 56 } as const;
+export const sizes = { touchTarget: 44, button: 50, floatingButton: 56 } as const;
 
 /** Passed as `style`, because NativeWind turns shadow classes into Android's harder elevation. */
 export const shadows = {

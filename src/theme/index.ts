@@ -1,4 +1,4 @@
-export { darkColors, getContentColor, getTintColor, lightColors } from './colors';
+export { darkColors, getContentColor, lightColors } from './colors';
 export type { ContentTone, ThemeColors, Tone } from './colors';
 export { radii, shadows, sizes, spacing } from './dimensions';
 export { ThemeProvider } from './ThemeProvider';

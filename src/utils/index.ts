@@ -1,8 +1,9 @@
-export { addCalendarDays, addCalendarMonths, countDaysBetween } from './calendarDates';
-export type { CalendarDate, Instant } from './calendarDates';
+export { addCalendarDays, addCalendarMonths } from './calendarDates';
+export type { CalendarDate } from './calendarDates';
 export { FormatProvider, useFormatters, useOptionalFormatters } from './FormatProvider';
 export { createFormatters, type Formatters } from './formatters';
 export { KEEP_EDITS } from './keepEdits';
+export { getDecimalSeparator, MAX_AMOUNT } from './money';
 export {
   deviceLocale,
   formatCompactNumber,
@@ -10,6 +11,12 @@ export {
   formatFileSize,
   formatNumber,
   formatPercent,
-  pluralizeNoun,
 } from './numbers';
-export { getInitials, joinMetadata, normalizeDigits } from './text';
+export {
+  extractDigits,
+  getInitials,
+  joinMetadata,
+  NO_BREAK_SPACE,
+  normalizeDigits,
+  preventLineBreaks,
+} from './text';

@@ -1,6 +1,9 @@
 import { getNumberFormat } from './intlCache';
 import { formatCompactNumber, formatNumber, MINUS_SIGN } from './numbers';
 
+/** The API's limit for one amount, in minor units. */
+export const MAX_AMOUNT = 10 ** 12;
+
 export interface MoneyFormat {
   locale: string;
   /** ISO 4217 code. */

@@ -14,13 +14,9 @@ export function formatNumber(value: number, locale: string = deviceLocale): stri
   return getNumberFormat(locale, {}).format(value);
 }
 
-export function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
-  return count === 1 ? singular : plural;
-}
-
 /** `formatCount(1200, 'item')` returns "1,200 items". */
-export function formatCount(count: number, singular: string, plural?: string): string {
-  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** `formatPercent(0.024, 1)` returns "2.4%". */

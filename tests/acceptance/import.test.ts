@@ -4,6 +4,7 @@ import { listProducts } from '@/api/generated';
 import { createTestStore, pressControl, renderApp } from '@tests/support';
 import { startFaultProxy } from '@tests/support/faultProxy';
 import { createLocalFile } from '@tests/support/localFiles';
+import { waitForCatalog } from '@tests/support/waitForCatalog';
 
 const PRODUCTS = 'SKU,Name,Price\nDRL,Drill,189.00\nSAW,Saw,24.50';
 const ORDERS =
@@ -34,6 +35,19 @@ test('a file is previewed first, and imported on confirmation', async () => {
 
   await pressControl('Import 2 products');
   await pressControl('View products');
+  expect(await screen.findByText('Drill')).toBeVisible();
+});
+
+test('imported products join the offline catalog at once', async () => {
+  const { app, chooseFile } = await openImport();
+  await waitForCatalog();
+  await chooseFile(PRODUCTS);
+
+  await pressControl('Import 2 products');
+  await waitForCatalog('Drill');
+  await app.setConnected(false);
+  await app.navigateTo('/products');
+
   expect(await screen.findByText('Drill')).toBeVisible();
 });
 

@@ -14,7 +14,7 @@ import {
   renderApp,
   type TestStore,
 } from '@tests/support';
-import { addLocation, addStockedProduct } from '@tests/support/salesFactories';
+import { addLocation, addStockedProduct } from '@tests/support/directoryFactories';
 import { queryStoreDatabase } from '@tests/support/storeDatabase';
 
 afterEach(() => jest.restoreAllMocks());
@@ -133,7 +133,7 @@ describe('a new order', () => {
   test('checks and reserves stock at the chosen location', async () => {
     const store = await createTestStore();
     await addStockedProduct(store, 6);
-    await addLocation(store, 'Depot');
+    await addLocation(store, { name: 'Depot' });
     await openHammerOrder(store);
 
     await pressControl(/^Ship from/);

@@ -11,8 +11,9 @@ import {
   renderApp,
   type TestStore,
 } from '@tests/support';
+import { addLocation } from '@tests/support/directoryFactories';
 import { runExpiryJob } from '@tests/support/runExpiryJob';
-import { addLocation, addQuote, addSentQuote, getStoreDate } from '@tests/support/salesFactories';
+import { addQuote, addSentQuote, getStoreDate } from '@tests/support/salesFactories';
 import { queryStoreDatabase } from '@tests/support/storeDatabase';
 
 /** Moves every quote's expiry date into the past, then runs the expiry job. */
@@ -135,7 +136,7 @@ describe('quote actions', () => {
 
   test('converting asks for the location when the store has several', async () => {
     const store = await createTestStore();
-    await addLocation(store, 'Depot');
+    await addLocation(store, { name: 'Depot' });
     const quote = await addSentQuote(store);
     const app = await renderApp({ store, path: '/locations' });
     await screen.findByText('Depot');

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { addCustomer, addOrder, createTestStore, payOrder, test } from '@tests/support/browser';
-import { addStockedProduct } from '@tests/support/salesFactories';
+import { addStockedProduct } from '@tests/support/directoryFactories';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).first().click();

@@ -15,6 +15,12 @@ export function HeaderButton(props: Omit<IconButtonProps, 'variant' | 'tone'>): 
   return <IconButton {...props} tone={useContext(HeaderToneContext)} />;
 }
 
+export function MoreActionsButton({ onPress }: Pick<IconButtonProps, 'onPress'>): ReactElement {
+  return (
+    <HeaderButton icon="ellipsis-horizontal" accessibilityLabel="More actions" onPress={onPress} />
+  );
+}
+
 interface HeaderProps {
   title: string;
   /** One HeaderButton. */

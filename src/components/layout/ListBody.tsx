@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListCell } from './ListCell';
-import { PagingFooter, type Paging } from './PagingFooter';
+import { loadNextPage, PagingFooter, type Paging } from './PagingFooter';
 import { ScrollToTopOnTabPress } from './ScrollToTopOnTabPress';
 import { useBodyProps, type BodyOptions } from './useBodyProps';
 
@@ -40,12 +40,6 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactElement {
     listRef.current?.scrollToTop({ animated: false });
   }, [props.scrollResetKey]);
 
-  function loadNextPage(): void {
-    if (paging?.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError) {
-      paging.fetchNextPage();
-    }
-  }
-
   return (
     <>
       <ScrollToTopOnTabPress scrollRef={listRef} />
@@ -57,7 +51,7 @@ export function ListBody<Item>(props: ListBodyProps<Item>): ReactElement {
         keyExtractor={getKey}
         getItemType={getItemType}
         maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-        onEndReached={loadNextPage}
+        onEndReached={() => paging && loadNextPage(paging)}
         onEndReachedThreshold={1}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={RowSeparator}

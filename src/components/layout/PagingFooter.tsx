@@ -12,6 +12,13 @@ export interface Paging {
   fetchNextPage: () => unknown;
 }
 
+/** For `onEndReached`. A page that failed is left to the footer's Retry. */
+export function loadNextPage(paging: Paging): void {
+  if (paging.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError) {
+    paging.fetchNextPage();
+  }
+}
+
 export function PagingFooter({ paging }: { paging: Paging }): ReactElement | null {
   if (paging.isFetchingNextPage) {
     return (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { CountBadge } from '../ui/CountBadge';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { BottomBar } from './BottomBar';
@@ -11,7 +10,6 @@ export interface TabBarItem<Key extends string = string> {
   label: string;
   icon: IconName;
   selectedIcon: IconName;
-  badgeCount?: number;
 }
 
 interface TabBarProps<Key extends string> {
@@ -28,7 +26,7 @@ export function TabBar<Key extends string>({
   return (
     <BottomBar>
       <View role="tablist" className="flex-row">
-        {items.map(({ key, label, icon, selectedIcon, badgeCount = 0 }) => {
+        {items.map(({ key, label, icon, selectedIcon }) => {
           const isSelected = key === selectedKey;
           const tone = isSelected ? 'info' : 'muted';
           return (
@@ -36,7 +34,7 @@ export function TabBar<Key extends string>({
               key={key}
               role="tab"
               aria-selected={isSelected}
-              accessibilityLabel={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+              accessibilityLabel={label}
               accessibilityShowsLargeContentViewer
               accessibilityLargeContentTitle={label}
               onPress={() => onSelect(key)}
@@ -46,7 +44,6 @@ export function TabBar<Key extends string>({
                 className={`h-[30px] w-[52px] items-center justify-center rounded-[15px] ${isSelected ? 'bg-info-tint' : 'bg-surface'}`}
               >
                 <Icon name={isSelected ? selectedIcon : icon} size={22} tone={tone} />
-                <CountBadge count={badgeCount} className="absolute -top-0.5 right-0.5" />
               </View>
               <Text
                 variant="caption"

@@ -1,10 +1,10 @@
 export { ActionBar } from './ActionBar';
 export { BottomBar } from './BottomBar';
 export { FormBody } from './FormBody';
-export { DetailHeader, HeaderButton, TabHeader } from './Header';
+export { DetailHeader, HeaderButton, MoreActionsButton, TabHeader } from './Header';
 export { KeyboardAvoidingBody } from './KeyboardAvoidingBody';
 export { ListBody, type ListBodyProps } from './ListBody';
-export { PagingFooter, type Paging } from './PagingFooter';
+export { loadNextPage, PagingFooter, type Paging } from './PagingFooter';
 export { Screen } from './Screen';
 export { ScrollBody } from './ScrollBody';
 export { TabBar, type TabBarItem } from './TabBar';

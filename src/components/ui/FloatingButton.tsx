@@ -4,7 +4,7 @@ import { Pressable } from 'react-native';
 import { useBottomInset } from '@/hooks';
 import { shadows, sizes, spacing } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { useSnackbarOffset } from './overlays/snackbarOffset';
 
 /** The height that the button and its margin cover, above the bottom inset. */
@@ -13,14 +13,9 @@ export const FLOATING_BUTTON_CLEARANCE = sizes.floatingButton + spacing.gutter;
 interface FloatingButtonProps {
   accessibilityLabel: string;
   onPress: () => unknown;
-  icon?: IconName;
 }
 
-export function FloatingButton({
-  accessibilityLabel,
-  onPress,
-  icon = 'add',
-}: FloatingButtonProps): ReactElement {
+export function FloatingButton({ accessibilityLabel, onPress }: FloatingButtonProps): ReactElement {
   const bottomInset = useBottomInset();
   useSnackbarOffset(bottomInset + FLOATING_BUTTON_CLEARANCE);
 
@@ -32,7 +27,7 @@ export function FloatingButton({
       className="absolute right-4 h-14 w-14 items-center justify-center rounded-full bg-primary active:opacity-80"
       style={{ ...shadows.floating, bottom: bottomInset + spacing.gutter }}
     >
-      <Icon name={icon} size={28} tone="onPrimary" />
+      <Icon name="add" size={28} tone="onPrimary" />
     </Pressable>
   );
 }

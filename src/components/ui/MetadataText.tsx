@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { NO_BREAK_SPACE, preventLineBreaks } from '@/utils';
+
 import { Text, type TextProps } from './Text';
 
 const SEPARATOR = ' · ';
-const NO_BREAK_SPACE = '\u00A0';
 const MAX_UNBROKEN_LENGTH = 14;
 const EMAIL_ADDRESS = /^\S+@\S+$/;
 
@@ -11,9 +12,7 @@ const EMAIL_ADDRESS = /^\S+@\S+$/;
 function preventBreaksInParts(text: string): string {
   return text
     .split(SEPARATOR)
-    .map((part) =>
-      part.length > MAX_UNBROKEN_LENGTH ? part : part.replaceAll(' ', NO_BREAK_SPACE),
-    )
+    .map((part) => (part.length > MAX_UNBROKEN_LENGTH ? part : preventLineBreaks(part)))
     .join(`${NO_BREAK_SPACE}· `);
 }
 

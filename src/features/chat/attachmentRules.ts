@@ -4,7 +4,7 @@ import type { LocalFile } from '@/services';
 import { formatFileSize } from '@/utils';
 
 export const MAX_ATTACHMENT_COUNT = 5;
-export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
 
 export const COUNT_LIMIT_MESSAGE = `A message can have up to ${MAX_ATTACHMENT_COUNT} attachments.`;
 export const SIZE_LIMIT_LABEL = formatFileSize(MAX_ATTACHMENT_BYTES);

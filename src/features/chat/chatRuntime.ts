@@ -38,7 +38,7 @@ export function createChatRuntime(dependencies: ChatDependencies): ChatRuntime {
     initialState: [],
   });
   const outbox = new Outbox(outgoingMessages, {
-    uploadFile: (options) => uploadFile(uploader, session.baseUrl, options),
+    uploadFile: (options) => uploadFile(uploader, options),
     deliverMessage: async (message, signal) =>
       cacheMessage(queryClient, await emitMessage(connection, message, signal)),
   });

@@ -19,7 +19,6 @@ export interface ImportRequest {
 
 export async function uploadImportFile(
   uploader: Uploader,
-  baseUrl: string,
   {
     id,
     entityType,
@@ -42,7 +41,5 @@ export async function uploadImportFile(
     dryRun: String(dryRun),
     name: options.file.name,
   };
-  return zImportRun.parse(
-    await sendUpload(uploader, { ...options, url: `${baseUrl}/api/imports`, fields }),
-  );
+  return zImportRun.parse(await sendUpload(uploader, '/api/imports', { ...options, fields }));
 }

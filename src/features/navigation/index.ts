@@ -4,6 +4,7 @@ export { ForbiddenState } from './components/ForbiddenState';
 export { MainTabBar, TABS } from './components/MainTabBar';
 export { PagedListBody } from './components/PagedListBody';
 export { QueryContent } from './components/QueryContent';
+export { SubmitBar } from './components/SubmitBar';
 export { TabScreen } from './components/TabScreen';
 export { useHideSplash } from './hooks/useHideSplash';
 export { navigateBack } from './navigateBack';

@@ -1,6 +1,11 @@
 export { LocalEntryRows } from './components/LocalEntryRows';
 export { OfflineProvider } from './components/OfflineProvider';
-export { describeRejection, KIND_LABELS, summarizeEntry } from './describeEntry';
+export {
+  describeChangedTotal,
+  describeRejection,
+  KIND_LABELS,
+  summarizeEntry,
+} from './describeEntry';
 export { getEntryHref, getRecordHref } from './entryRoutes';
 export {
   useOfflineCustomer,
@@ -10,8 +15,9 @@ export {
 } from './hooks/useCatalogSearch';
 export { useEntryActions } from './hooks/useEntryActions';
 export { useOfflineSync } from './hooks/useOfflineSync';
-export { useQueuedCreate, type SavedDraft } from './hooks/useQueuedCreate';
+export { useQueuedCreate } from './hooks/useQueuedCreate';
 export { useLocalEntries, useLocalEntry, useUnsentEntries } from './hooks/useQueueEntries';
+export { useRefreshCatalog } from './hooks/useRefreshCatalog';
 export {
   findDependency,
   type DocumentEntry,

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 
 import { createAmountSchema } from '@/features/ledger';
-import type { CalendarDate, Formatters } from '@/utils';
-
-const MAX_PAYMENT_AMOUNT = 10 ** 12;
+import { MAX_AMOUNT, type CalendarDate, type Formatters } from '@/utils';
 
 export interface PaymentValues {
   customerId: string;
@@ -21,7 +19,7 @@ export function createPaymentFormSchema({
   return z.object({
     customerId: z.string().min(1, 'Choose a customer'),
     customerName: z.string(),
-    amount: createAmountSchema(MAX_PAYMENT_AMOUNT, formatMoney),
+    amount: createAmountSchema(MAX_AMOUNT, formatMoney),
     receivedAt: z.string().refine((date) => date <= getToday(), 'Choose today or an earlier date'),
     method: z.string(),
     reference: z.string().trim(),

@@ -2,7 +2,6 @@ export { CompanyRow } from './components/CompanyRow';
 export { CustomerRow } from './components/CustomerRow';
 export { ADD_PRODUCT_ACTION, NoProductsState } from './components/NoProductsState';
 export { NoResultsState } from './components/NoResultsState';
-export { PendingCustomerRows } from './components/PendingCustomerRows';
 export { ProductRow } from './components/ProductRow';
 export { useCatalogFallback, useIsUnavailable } from './hooks/useCatalogFallback';
 export { useSearchText } from './hooks/useSearchText';

@@ -13,7 +13,7 @@ interface CustomerPickerOptions {
 
 export const customerPicker = createPicker<CatalogCustomer>('/pick-customer');
 export const companyPicker = createPicker<CompanyChoice>('/pick-company');
-export const productPicker = createPicker<CatalogProduct[]>('/pick-products');
+const productPicker = createPicker<CatalogProduct[]>('/pick-products');
 
 const { useOpen: useOpenCustomerPicker } = customerPicker;
 const { useOpen: useOpenProductPicker } = productPicker;

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { Order, Quote } from '@/api/generated';
 import { zCatalogCustomer } from '@/api/generated/zod.gen';
+import { MAX_AMOUNT } from '@/utils';
 
 import { computeSubtotal } from './totals';
 
@@ -12,7 +13,6 @@ export type SalesDocument = Order | Quote;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_ADDRESS_LENGTH = 1000;
 const MAX_LINE_COUNT = 500;
-const MAX_AMOUNT = 10 ** 12;
 const QUANTITY_MESSAGE = 'Enter a quantity from 1 to 9,999';
 
 const amountSchema = z.number().min(0).max(MAX_AMOUNT, 'Enter a smaller amount').nullable();

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Store, StoreSettings } from '@/api/generated';
 import { zStoreSettings } from '@/api/generated/zod.gen';
-import { formatNumber, normalizeDigits } from '@/utils';
+import { deviceLocale, getDecimalSeparator, normalizeDigits } from '@/utils';
 
 const PPM_PER_PERCENT = 10_000;
 // A rate is at most 100, so a comma is always the decimal separator.
@@ -18,7 +18,7 @@ function parseTaxRatePpm(text: string): number {
 }
 
 function formatTaxPercent(taxRatePpm: number): string {
-  const decimalSeparator = formatNumber(0.5).includes(',') ? ',' : '.';
+  const decimalSeparator = getDecimalSeparator(deviceLocale);
   return String(taxRatePpm / PPM_PER_PERCENT).replace('.', decimalSeparator);
 }
 

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import { useController, useWatch, type FieldValues } from 'react-hook-form';
 import { useWindowDimensions } from 'react-native';
 
 import { useFormatters } from '@/utils';
 
 import { MAX_FONT_SCALE, Text } from '../Text';
 import { estimateTextWidth } from '../textWidth';
+import { FieldError } from './FieldError';
 import { FieldLayout } from './FieldLayout';
-import type { FieldProps } from './fieldProps';
+import type { FieldBinding, FieldProps } from './fieldProps';
 import { Input, INPUT_FONT_SIZE, type InputProps } from './Input';
 import { useNumericText } from './useNumericText';
 
@@ -20,6 +21,19 @@ const COMPACT_PADDING = 28;
 function getCompactWidth(text: string, fontScale: number): number {
   const textWidth = estimateTextWidth(text, INPUT_FONT_SIZE * Math.min(fontScale, MAX_FONT_SCALE));
   return Math.max(COMPACT_MIN_WIDTH, textWidth + COMPACT_PADDING);
+}
+
+function useFormatError(value: unknown): string | undefined {
+  const { formatMoneyInput } = useFormatters();
+  return Number.isNaN(value) ? `Enter an amount like ${formatMoneyInput(1250)}` : undefined;
+}
+
+/** The validation message of a compact MoneyField. */
+export function MoneyFieldError<Values extends FieldValues, Output>(
+  binding: FieldBinding<Values, Output>,
+): ReactElement {
+  const formatError = useFormatError(useWatch(binding));
+  return <FieldError {...binding} message={formatError} />;
 }
 
 /**
@@ -41,9 +55,7 @@ export function MoneyField<Values extends FieldValues, Output>(
     formatValue: formatMoneyInput,
   });
   const placeholder = formatMoneyInput(0);
-  const formatError = Number.isNaN(value)
-    ? `Enter an amount like ${formatMoneyInput(1250)}`
-    : undefined;
+  const formatError = useFormatError(value);
 
   return (
     <FieldLayout fieldProps={props} isInvalid={fieldState.invalid} errorMessage={formatError}>

@@ -32,7 +32,7 @@ interface QuantityInputProps extends QuantityLimits {
 }
 
 /** A number between minus and plus buttons, without a form binding. */
-export function QuantityInput(props: QuantityInputProps): ReactElement {
+function QuantityInput(props: QuantityInputProps): ReactElement {
   const {
     label,
     value,

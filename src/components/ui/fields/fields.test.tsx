@@ -8,15 +8,7 @@ import { z } from 'zod';
 import { renderComponent } from '@tests/support/renderComponent';
 import { fillField, pickDate, pressControl } from '@tests/support/userActions';
 
-import {
-  Button,
-  ChipField,
-  DateField,
-  MoneyField,
-  QuantityStepper,
-  SelectField,
-  TextField,
-} from '..';
+import { Button, ChipField, DateField, MoneyField, QuantityStepper, TextField } from '..';
 
 interface FieldSetup {
   defaultValue: unknown;
@@ -204,33 +196,16 @@ test('DateField shows and submits the picked date', async () => {
   expect(onSubmit).toHaveBeenCalledWith('2026-11-21');
 });
 
-describe('single choice', () => {
+test('ChipField checks the pressed option', async () => {
   const options = [
     { value: 'cash', label: 'Cash' },
     { value: 'card', label: 'Card' },
   ];
-
-  test('SelectField closes its sheet and submits the chosen option', async () => {
-    const onSubmit = await renderForm(
-      (binding) => <SelectField {...binding} label="Method" options={options} />,
-      { defaultValue: 'cash' },
-    );
-
-    await pressControl('Method, Cash');
-    await pressControl('Card');
-    await pressControl('Save');
-
-    expect(screen.queryByRole('radio')).toBeNull();
-    expect(onSubmit).toHaveBeenCalledWith('card');
+  await renderForm((binding) => <ChipField {...binding} label="Method" options={options} />, {
+    defaultValue: 'cash',
   });
 
-  test('ChipField checks the pressed option', async () => {
-    await renderForm((binding) => <ChipField {...binding} label="Method" options={options} />, {
-      defaultValue: 'cash',
-    });
+  await pressControl('Card');
 
-    await pressControl('Card');
-
-    expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Card');
-  });
+  expect(screen.getByRole('radio', { checked: true })).toHaveAccessibleName('Card');
 });

@@ -13,7 +13,7 @@ import { Text } from '../Text';
 import { useConfirm } from './ConfirmProvider';
 import { discardConfirmation } from './discardConfirmation';
 
-interface FormSheetProps {
+export interface FormSheetProps {
   title: string;
   /** What submitting will do. */
   message?: string;

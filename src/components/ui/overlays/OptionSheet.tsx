@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { IconName } from '../Icon';
 import { RadioRow } from '../rows/ChoiceRows';
 import { Sheet, type SheetProps } from './Sheet';
 
-export interface SelectOption<Value extends string = string> {
+interface SelectOption<Value extends string> {
   value: Value;
   label: string;
   description?: string;
-  /** Shown in a SelectField while the option is selected. */
-  icon?: IconName;
 }
 
 interface OptionSheetProps<Value extends string> extends Omit<SheetProps, 'children'> {

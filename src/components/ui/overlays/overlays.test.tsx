@@ -6,7 +6,7 @@ import { useDisclosure } from '@/hooks';
 import { renderComponent } from '@tests/support/renderComponent';
 import { pressControl } from '@tests/support/userActions';
 
-import { ActionSheet, Button, FormSheet, Text, useConfirm, useFeedback } from '..';
+import { ActionSheet, Button, FormSheet, OptionSheet, Text, useConfirm, useFeedback } from '..';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -63,6 +63,22 @@ describe('ActionSheet', () => {
     expect(await act(handleBackPress)).toBe(true);
     expect(screen.queryByText('Edit')).toBeNull();
   });
+});
+
+test('OptionSheet reports the chosen option and closes', async () => {
+  const handlers = { onChange: jest.fn(), onClose: jest.fn() };
+  const options = [
+    { value: 'shop', label: 'Shop' },
+    { value: 'depot', label: 'Depot' },
+  ];
+  await renderComponent(
+    <OptionSheet {...handlers} isOpen title="Ship from" options={options} value="shop" />,
+  );
+
+  await pressControl('Depot');
+
+  expect(handlers.onChange.mock.calls).toEqual([['depot']]);
+  expect(handlers.onClose).toHaveBeenCalledTimes(1);
 });
 
 describe('useConfirm', () => {

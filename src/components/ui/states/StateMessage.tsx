@@ -58,7 +58,6 @@ interface ErrorStateProps {
   icon?: IconName;
   tone?: Tone;
   onRetry?: () => unknown;
-  isRetrying?: boolean;
   /** An alternative to retrying, such as "Go back". */
   action?: Action;
 }
@@ -69,14 +68,11 @@ export function ErrorState({
   icon = 'alert-circle-outline',
   onRetry,
   tone = onRetry ? 'danger' : 'neutral',
-  isRetrying,
   action,
 }: ErrorStateProps): ReactElement {
   return (
     <StateMessage icon={icon} tone={tone} title={title} message={message}>
-      {onRetry && (
-        <Button inline label="Retry" icon="refresh" loading={isRetrying} onPress={onRetry} />
-      )}
+      {onRetry && <Button inline label="Retry" icon="refresh" onPress={onRetry} />}
       {action && <Button inline variant={onRetry ? 'text' : 'primary'} {...action} />}
     </StateMessage>
   );

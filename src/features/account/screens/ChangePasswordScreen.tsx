@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useApiMutation, useOfflineReason } from '@/api';
+import { useApiMutation } from '@/api';
 import { changePasswordMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
-import { Button, Notice, TextField } from '@/components/ui';
-import { DetailScreen, navigateBack } from '@/features/navigation';
+import { FormBody, useDiscardConfirmation } from '@/components/layout';
+import { Notice, TextField } from '@/components/ui';
+import { DetailScreen, navigateBack, SubmitBar } from '@/features/navigation';
 import { NEW_PASSWORD_PROPS, newPasswordSchema } from '@/features/team';
 
 const passwordFormSchema = z
@@ -22,7 +22,6 @@ const passwordFormSchema = z
   });
 
 export function ChangePasswordScreen(): ReactElement {
-  const offlineReason = useOfflineReason('change your password');
   const form = useForm({
     resolver: zodResolver(passwordFormSchema),
     defaultValues: { currentPassword: '', newPassword: '', repeatedPassword: '' },
@@ -42,14 +41,12 @@ export function ChangePasswordScreen(): ReactElement {
     <DetailScreen title="Change password">
       <FormBody
         footer={
-          <ActionBar disabledReason={offlineReason}>
-            <Button
-              label="Save password"
-              disabled={offlineReason !== undefined}
-              loading={change.isPending}
-              onPress={savePassword}
-            />
-          </ActionBar>
+          <SubmitBar
+            label="Save password"
+            offlineAction="change your password"
+            loading={change.isPending}
+            onPress={savePassword}
+          />
         }
       >
         <TextField

@@ -4,7 +4,7 @@ import type { Session } from '@/api';
 
 import { ROLE_PERMISSIONS, type Permissions } from '../permissions';
 
-export type ActiveSession = Pick<Session, 'user' | 'store' | 'baseUrl'>;
+type ActiveSession = Pick<Session, 'user' | 'store' | 'baseUrl'>;
 
 export const SessionContext = createContext<ActiveSession | null>(null);
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { PagingFooter, ScrollBody } from '@/components/layout';
+import { loadNextPage, PagingFooter, ScrollBody } from '@/components/layout';
 import { EmptyState, IconButton } from '@/components/ui';
 import { shadows, spacing } from '@/theme';
 
@@ -47,8 +47,6 @@ export function MessageList({ conversationId, thread }: MessageListProps): React
     );
   }
 
-  const canLoadOlder =
-    paging.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError;
   return (
     <View className="flex-1">
       <FlatList
@@ -62,7 +60,7 @@ export function MessageList({ conversationId, thread }: MessageListProps): React
         onScroll={({ nativeEvent }) =>
           setIsScrolledBack(nativeEvent.contentOffset.y > SCROLLED_BACK_OFFSET)
         }
-        onEndReached={canLoadOlder ? paging.fetchNextPage : undefined}
+        onEndReached={() => loadNextPage(paging)}
         onEndReachedThreshold={1}
         ListFooterComponent={<PagingFooter paging={paging} />}
         keyboardDismissMode="on-drag"

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 
-import { useOfflineReason } from '@/api';
-import { ActionBar, FormBody } from '@/components/layout';
-import { Button, TextField } from '@/components/ui';
+import { FormBody } from '@/components/layout';
+import { TextField } from '@/components/ui';
 import { useSession } from '@/features/auth';
+import { SubmitBar } from '@/features/navigation';
 import { formatCount } from '@/utils';
 
 import type { CompanyFormValues } from '../companyForm';
@@ -17,19 +17,16 @@ interface CompanyFormProps {
 
 export function CompanyForm({ control, isSaving, onSave }: CompanyFormProps): ReactElement {
   const { store } = useSession();
-  const offlineReason = useOfflineReason('save a company');
 
   return (
     <FormBody
       footer={
-        <ActionBar disabledReason={offlineReason}>
-          <Button
-            label="Save company"
-            disabled={offlineReason !== undefined}
-            loading={isSaving}
-            onPress={onSave}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Save company"
+          offlineAction="save a company"
+          loading={isSaving}
+          onPress={onSave}
+        />
       }
     >
       <TextField

@@ -5,11 +5,11 @@ import { findDuplicateCustomersOptions } from '@/api/generated/@tanstack/react-q
 import { useOfflineCustomers, usePendingCustomers } from '@/features/offline';
 import { useIsUnavailable } from '@/features/pickers';
 import { useDebouncedValue } from '@/hooks';
-import { normalizeDigits } from '@/utils';
+import { extractDigits, normalizeDigits } from '@/utils';
 
 import { isEmail, isPhone } from '../customerForm';
 
-const TYPING_PAUSE_MS = 400;
+const DEBOUNCE_DELAY_MS = 400;
 
 export interface DuplicateMatch {
   customer: CatalogCustomer;
@@ -18,18 +18,14 @@ export interface DuplicateMatch {
   isPending: boolean;
 }
 
-function extractDigits(phone: string | null): string | undefined {
-  return phone?.replace(/\D/g, '');
-}
-
 /** Asks the server, and also compares unsent customers and, without the server, the offline catalog. */
 export function useDuplicateCustomers(
   emailText: string,
   phoneText: string,
   excludedId?: string,
 ): DuplicateMatch[] {
-  const typedEmail = useDebouncedValue(emailText.trim().toLowerCase(), TYPING_PAUSE_MS);
-  const typedPhone = useDebouncedValue(normalizeDigits(phoneText.trim()), TYPING_PAUSE_MS);
+  const typedEmail = useDebouncedValue(emailText.trim().toLowerCase(), DEBOUNCE_DELAY_MS);
+  const typedPhone = useDebouncedValue(normalizeDigits(phoneText.trim()), DEBOUNCE_DELAY_MS);
   const email = isEmail(typedEmail) ? typedEmail : undefined;
   const phone = isPhone(typedPhone) ? typedPhone : undefined;
   const duplicates = useQuery({
@@ -50,7 +46,7 @@ export function useDuplicateCustomers(
   const byPhone =
     duplicates.data?.byPhone ??
     localCustomers.find(
-      (customer) => phone && extractDigits(customer.phone) === extractDigits(phone),
+      (customer) => phone && extractDigits(customer.phone ?? '') === extractDigits(phone),
     );
 
   function toMatches(customer: CatalogCustomer | undefined, fieldLabel: string): DuplicateMatch[] {

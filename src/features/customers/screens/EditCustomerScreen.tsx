@@ -4,15 +4,14 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useApiMutation, useOfflineReason } from '@/api';
+import { useApiMutation } from '@/api';
 import type { Customer } from '@/api/generated';
 import {
   getCustomerOptions,
   updateCustomerMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
-import { Button } from '@/components/ui';
-import { EditorScreen, navigateBack, QueryContent } from '@/features/navigation';
+import { FormBody, useDiscardConfirmation } from '@/components/layout';
+import { EditorScreen, navigateBack, QueryContent, SubmitBar } from '@/features/navigation';
 import { KEEP_EDITS } from '@/utils';
 
 import { CustomerFields } from '../components/CustomerFields';
@@ -21,7 +20,6 @@ import { customerFormSchema, toCustomerFormValues, toCustomerInput } from '../cu
 
 function EditCustomerForm({ customer }: { customer: Customer }): ReactElement {
   const { id, version } = customer;
-  const offlineReason = useOfflineReason('edit a customer');
   const form = useForm({
     resolver: zodResolver(customerFormSchema),
     values: toCustomerFormValues(customer),
@@ -40,14 +38,12 @@ function EditCustomerForm({ customer }: { customer: Customer }): ReactElement {
   return (
     <FormBody
       footer={
-        <ActionBar disabledReason={offlineReason}>
-          <Button
-            label="Save customer"
-            disabled={offlineReason !== undefined}
-            loading={update.isPending}
-            onPress={saveCustomer}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Save customer"
+          offlineAction="edit a customer"
+          loading={update.isPending}
+          onPress={saveCustomer}
+        />
       }
     >
       <CustomerFields

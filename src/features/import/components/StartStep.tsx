@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useOfflineReason } from '@/api';
+import { useOfflineReason, useShareDownload } from '@/api';
 import type { ImportEntityType } from '@/api/generated';
 import { zImportEntityType } from '@/api/generated/zod.gen';
 import { ActionBar, ScrollBody } from '@/components/layout';
@@ -16,7 +16,6 @@ import {
 } from '@/components/ui';
 
 import { ENTITY_TYPES } from '../entityTypes';
-import { useTemplateSharing } from '../hooks/useTemplateSharing';
 import { MAX_FILE_MEGABYTES } from '../uploadImportFile';
 import { LatestImportSection } from './LatestImportSection';
 
@@ -28,7 +27,15 @@ interface StartStepProps {
 
 export function StartStep({ entityType, onChange, onChooseFile }: StartStepProps): ReactElement {
   const offlineReason = useOfflineReason('import a file');
-  const templateSharing = useTemplateSharing();
+  const { isDownloading, shareDownload } = useShareDownload();
+
+  function shareTemplate(): void {
+    shareDownload({
+      path: `/api/imports/templates/${entityType}`,
+      fileName: `${entityType}-template.csv`,
+      failureMessage: "Couldn't get the template. Check your connection and try again.",
+    });
+  }
 
   return (
     <>
@@ -57,8 +64,8 @@ export function StartStep({ entityType, onChange, onChooseFile }: StartStepProps
           <ActionRow
             icon="share-outline"
             label="Share template"
-            disabled={offlineReason !== undefined || templateSharing.isPending}
-            onPress={() => templateSharing.mutate(entityType)}
+            disabled={offlineReason !== undefined || isDownloading}
+            onPress={shareTemplate}
           />
         </Card>
       </ScrollBody>

@@ -6,7 +6,7 @@ import { invalidateServerData, toApiError } from '@/api';
 import type { ImportRun } from '@/api/generated';
 import { getImportOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useFeedback } from '@/components/ui';
-import { useSession } from '@/features/auth';
+import { useRefreshCatalog } from '@/features/offline';
 import { useServices } from '@/services';
 
 import { uploadImportFile, type ImportRequest } from '../uploadImportFile';
@@ -40,7 +40,6 @@ function isFinished(run: ImportRun | undefined): boolean {
 
 /** Polls the run by its id, for its progress and for its result if the upload's response is lost. */
 export function useImportRun(): ImportControls {
-  const { baseUrl } = useSession();
   const { uploader } = useServices();
   const [sentFraction, setSentFraction] = useState(0);
   const [failedAt, setFailedAt] = useState(Infinity);
@@ -48,7 +47,7 @@ export function useImportRun(): ImportControls {
 
   const upload = useMutation({
     mutationFn: (request: ImportRequest & { id: string; signal: AbortSignal }) =>
-      uploadImportFile(uploader, baseUrl, { ...request, onProgress: setSentFraction }),
+      uploadImportFile(uploader, { ...request, onProgress: setSentFraction }),
   });
 
   function hasNoRun(poll: { error: unknown; errorUpdatedAt: number }): boolean {
@@ -70,7 +69,7 @@ export function useImportRun(): ImportControls {
     meta: { persist: false },
   });
   const run = upload.data ?? poll.data;
-  useSuccessFeedback(run?.status === 'imported');
+  useImportCompletion(run?.status === 'imported');
 
   function getState(): ImportState {
     if (run && isFinished(run)) return { step: 'finished', run };
@@ -100,12 +99,14 @@ export function useImportRun(): ImportControls {
   };
 }
 
-function useSuccessFeedback(isImported: boolean): void {
+function useImportCompletion(isImported: boolean): void {
   const queryClient = useQueryClient();
   const { showSuccess } = useFeedback();
+  const refreshCatalog = useRefreshCatalog();
   useEffect(() => {
     if (!isImported) return;
     showSuccess('File imported');
     void invalidateServerData(queryClient);
-  }, [isImported, queryClient, showSuccess]);
+    refreshCatalog();
+  }, [isImported, queryClient, refreshCatalog, showSuccess]);
 }

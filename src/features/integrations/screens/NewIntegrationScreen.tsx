@@ -1,12 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useApiMutation, useClientId, useOfflineReason } from '@/api';
+import { useApiMutation, useClientId } from '@/api';
 import { createIntegrationMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar, ScrollBody } from '@/components/layout';
-import { Button, Card } from '@/components/ui';
+import { ScrollBody } from '@/components/layout';
+import { Card } from '@/components/ui';
 import { usePermissions } from '@/features/auth';
-import { EditorScreen, ForbiddenState, NotFoundScreen } from '@/features/navigation';
+import { EditorScreen, ForbiddenState, NotFoundScreen, SubmitBar } from '@/features/navigation';
 
 import { FeatureSection } from '../components/FeatureSection';
 import { KindRow } from '../components/IntegrationCard';
@@ -18,7 +18,6 @@ export function NewIntegrationScreen(): ReactElement {
   const { kind = '' } = useLocalSearchParams<{ kind?: string }>();
   const { canManageStore } = usePermissions();
   const { clientId } = useClientId();
-  const offlineReason = useOfflineReason('add an integration');
   const creation = useApiMutation(createIntegrationMutation(), {
     successMessage: 'Integration added',
   });
@@ -36,14 +35,12 @@ export function NewIntegrationScreen(): ReactElement {
             </Card>
             <FeatureSection kind={kind} />
           </ScrollBody>
-          <ActionBar disabledReason={offlineReason}>
-            <Button
-              label="Add integration"
-              disabled={offlineReason !== undefined}
-              loading={creation.isPending}
-              onPress={() => creation.mutate({ body: { id: clientId, kind } })}
-            />
-          </ActionBar>
+          <SubmitBar
+            label="Add integration"
+            offlineAction="add an integration"
+            loading={creation.isPending}
+            onPress={() => creation.mutate({ body: { id: clientId, kind } })}
+          />
         </>
       ) : (
         <ForbiddenState />

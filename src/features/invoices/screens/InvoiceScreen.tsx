@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { refreshQueries } from '@/api';
 import { getInvoiceOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { HeaderButton, ScrollBody } from '@/components/layout';
+import { MoreActionsButton, ScrollBody } from '@/components/layout';
 import { usePermissions } from '@/features/auth';
 import { SharePdfButton } from '@/features/documents';
 import { UnappliedPayments } from '@/features/ledger';
@@ -32,13 +32,7 @@ export function InvoiceScreen(): ReactElement {
       headerActions={
         <>
           {query.data && <SharePdfButton type="invoice" id={id} />}
-          {hasMenu && (
-            <HeaderButton
-              icon="ellipsis-horizontal"
-              accessibilityLabel="More actions"
-              onPress={menu.open}
-            />
-          )}
+          {hasMenu && <MoreActionsButton onPress={menu.open} />}
         </>
       }
     >

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { describeError, useApiMutation, useClientId, useOfflineReason } from '@/api';
+import { useClientId, useSheetMutation } from '@/api';
 import type { NewCorrection } from '@/api/generated';
 import { FormSheet, MoneyField, TextField } from '@/components/ui';
 import { useFormatters } from '@/utils';
@@ -33,7 +33,6 @@ export function CorrectionSheet(props: CorrectionSheetProps): ReactElement {
   const { formatMoney } = useFormatters();
   const { clientId } = useClientId();
   const errorMessages = useLedgerErrorMessages();
-  const offlineReason = useOfflineReason();
 
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(
@@ -42,24 +41,20 @@ export function CorrectionSheet(props: CorrectionSheetProps): ReactElement {
     defaultValues: { amount: maximumAmount, reason: '' },
   });
   const amount = useWatch({ control, name: 'amount' });
-  const correction = useApiMutation(
+  const { mutate, sheetProps } = useSheetMutation(
     { mutationFn: saveCorrection },
-    // The sheet shows the error itself.
-    { successMessage, onSuccess: onClose, onError: () => undefined },
+    { successMessage, errorMessages, onClose },
   );
 
   return (
     <FormSheet
+      {...sheetProps}
       isDestructive
       title={title}
       message={message}
       submitLabel={amount ? `${verb} ${formatMoney(amount)}` : verb}
-      onSubmit={handleSubmit((values) => correction.mutate({ id: clientId, ...values }))}
-      onClose={onClose}
+      onSubmit={handleSubmit((values) => mutate({ id: clientId, ...values }))}
       isDirty={formState.isDirty}
-      isSubmitting={correction.isPending}
-      errorMessage={correction.isError ? describeError(correction.error, errorMessages) : null}
-      disabledReason={offlineReason}
     >
       <MoneyField
         control={control}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, useApiMutation, useOfflineReason, type ErrorMessages } from '@/api';
+import { useSheetMutation, type ErrorMessages } from '@/api';
 import type { Location, LocationSummary } from '@/api/generated';
 import { deactivateLocationMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { FormSheet, RadioRow } from '@/components/ui';
@@ -36,30 +36,27 @@ export function DeactivationSheet({
   const [selectedId, setSelectedId] = useState<string>();
   const target = targets.find(({ id }) => id === selectedId) ?? targets[0];
   const needsTarget = location.hasStock || location.hasOpenOrders;
-  const deactivation = useApiMutation(deactivateLocationMutation(), {
+  const { mutate, sheetProps } = useSheetMutation(deactivateLocationMutation(), {
     successMessage: 'Location deactivated',
-    onSuccess: onClose,
-    // The sheet shows the error itself.
-    onError: () => undefined,
+    errorMessages: ERROR_MESSAGES,
+    offlineAction: 'deactivate a location',
+    onClose,
   });
 
   return (
     <FormSheet
+      {...sheetProps}
       title={`Deactivate ${location.name}?`}
       message={describeConsequence(location)}
       submitLabel={needsTarget ? 'Move and deactivate' : 'Deactivate location'}
       isDestructive
       isDirty={false}
-      isSubmitting={deactivation.isPending}
-      errorMessage={deactivation.error && describeError(deactivation.error, ERROR_MESSAGES)}
-      disabledReason={useOfflineReason('deactivate a location')}
       onSubmit={() =>
-        deactivation.mutate({
+        mutate({
           path: { id: location.id },
           body: { targetLocationId: needsTarget ? target?.id : undefined },
         })
       }
-      onClose={onClose}
     >
       {needsTarget && (
         <View role="radiogroup" aria-label="Move to" className="-mx-3.5">

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useApiMutation, useClientId, useOfflineReason } from '@/api';
+import { useApiMutation, useClientId } from '@/api';
 import type { LocationSummary } from '@/api/generated';
 import {
   createLocationMutation,
   updateLocationMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
-import { Button, TextField } from '@/components/ui';
+import { FormBody, useDiscardConfirmation } from '@/components/layout';
+import { TextField } from '@/components/ui';
 import { usePermissions } from '@/features/auth';
-import { ForbiddenState, navigateBack } from '@/features/navigation';
+import { ForbiddenState, navigateBack, SubmitBar } from '@/features/navigation';
 import { KEEP_EDITS } from '@/utils';
 
 const locationFormSchema = z.object({
@@ -24,7 +24,6 @@ const locationFormSchema = z.object({
 export function LocationForm({ location }: { location?: LocationSummary }): ReactElement {
   const { canManageStore } = usePermissions();
   const { clientId } = useClientId();
-  const offlineReason = useOfflineReason('save a location');
   const form = useForm({
     resolver: zodResolver(locationFormSchema),
     values: { name: location?.name ?? '', addressText: location?.addressText ?? '' },
@@ -48,14 +47,12 @@ export function LocationForm({ location }: { location?: LocationSummary }): Reac
   return (
     <FormBody
       footer={
-        <ActionBar disabledReason={offlineReason}>
-          <Button
-            label="Save location"
-            disabled={offlineReason !== undefined}
-            loading={create.isPending || update.isPending}
-            onPress={saveLocation}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Save location"
+          offlineAction="save a location"
+          loading={create.isPending || update.isPending}
+          onPress={saveLocation}
+        />
       }
     >
       <TextField

@@ -1,4 +1,5 @@
 import type { CatalogCustomer, CatalogProduct } from '@/api/generated';
+import { extractDigits } from '@/utils';
 
 // Unicode has no decomposition for these letters; the values follow PostgreSQL's unaccent.
 const BASE_LETTERS: Record<string, string> = {
@@ -25,10 +26,6 @@ function normalizeText(text: string): string {
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|#/g, '')
     .replace(/[^ -~]/g, (character) => BASE_LETTERS[character] ?? character);
-}
-
-function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
 }
 
 /** Matches every word of `query` in any order. Items that start with it come first. */

@@ -8,7 +8,7 @@ import { useOfflineRuntime } from '../offlineRuntime';
 import { prefetchLists } from '../prefetchLists';
 
 const SYNC_CHECK_INTERVAL_MS = 60_000;
-const CATALOG_WRITE_PATH = /^\/api\/(customers|companies|products|imports)/;
+const CATALOG_WRITE_PATH = /^\/api\/(customers|companies|products)/;
 
 /** Replays the queue and updates the offline data on mount, reconnect and return to the foreground. */
 export function useOfflineSync(): void {

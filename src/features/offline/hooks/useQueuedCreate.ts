@@ -30,7 +30,7 @@ import { useEditedEntry } from './useEditedEntry';
 // The entry is already stored, so on a weak connection the user need not wait for the timeout.
 const FOREGROUND_WAIT_MS = 8_000;
 
-export interface SavedDraft<Kind extends EntryKind> {
+interface SavedDraft<Kind extends EntryKind> {
   id: string;
   /** The server's record; undefined while the entry is pending. */
   record: RecordsByKind[Kind] | undefined;

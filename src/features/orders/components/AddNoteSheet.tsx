@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { describeError, useApiMutation, useClientId, useOfflineReason } from '@/api';
+import { useClientId, useSheetMutation } from '@/api';
 import { addOrderNoteMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { NOTE_FIELD_PROPS, TextSheet } from '@/features/sales-documents';
 
@@ -11,25 +11,20 @@ interface AddNoteSheetProps {
 
 export function AddNoteSheet({ orderId, onClose }: AddNoteSheetProps): ReactElement {
   const { clientId } = useClientId();
-  const offlineReason = useOfflineReason('add a note');
-  const addNote = useApiMutation(addOrderNoteMutation(), {
+  const { mutate, sheetProps } = useSheetMutation(addOrderNoteMutation(), {
     successMessage: 'Note added',
-    onSuccess: onClose,
-    // The sheet shows the error itself.
-    onError: () => undefined,
+    offlineAction: 'add a note',
+    onClose,
   });
 
   return (
     <TextSheet
+      {...sheetProps}
       {...NOTE_FIELD_PROPS}
       title="Add note"
       emptyTextMessage="Enter a note"
       submitLabel="Save note"
-      isSubmitting={addNote.isPending}
-      errorMessage={addNote.isError ? describeError(addNote.error) : null}
-      disabledReason={offlineReason}
-      onClose={onClose}
-      onSubmit={(text) => addNote.mutate({ path: { id: orderId }, body: { id: clientId, text } })}
+      onSubmit={(text) => mutate({ path: { id: orderId }, body: { id: clientId, text } })}
     />
   );
 }

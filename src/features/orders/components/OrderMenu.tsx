@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useOfflineReason } from '@/api';
 import type { Order } from '@/api/generated';
-import { HeaderButton } from '@/components/layout';
+import { MoreActionsButton } from '@/components/layout';
 import { ActionSheet } from '@/components/ui';
 import { usePermissions } from '@/features/auth';
 import { RefundOrderSheet } from '@/features/invoices';
@@ -22,11 +22,7 @@ export function OrderMenu({ order }: { order: Order }): ReactElement {
 
   return (
     <>
-      <HeaderButton
-        icon="ellipsis-horizontal"
-        accessibilityLabel="More actions"
-        onPress={menu.open}
-      />
+      <MoreActionsButton onPress={menu.open} />
       <ActionSheet
         isOpen={menu.isOpen}
         onClose={menu.close}

@@ -5,10 +5,7 @@ import type { Overview } from '@/api/generated';
 import { useIsOnline } from '@/api';
 import { MetadataText, Text } from '@/components/ui';
 import { useSession } from '@/features/auth';
-import { formatCount, joinMetadata, useFormatters } from '@/utils';
-
-/** Keeps the line's height while a period loads. */
-const NO_BREAK_SPACE = '\u00A0';
+import { formatCount, joinMetadata, NO_BREAK_SPACE, useFormatters } from '@/utils';
 
 export function StoreHeading({ overview }: { overview: Overview | undefined }): ReactElement {
   const { store } = useSession();
@@ -27,6 +24,7 @@ export function StoreHeading({ overview }: { overview: Overview | undefined }): 
       <Text role="heading" variant="header" numberOfLines={2}>
         {store.name}
       </Text>
+      {/* The space keeps the line's height while a period loads. */}
       <MetadataText>{overview ? describePeriod(overview) : NO_BREAK_SPACE}</MetadataText>
     </View>
   );

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ProposedInvoice } from '@/api/generated';
 import { CheckboxRow, FieldError, MetadataText, MoneyField, Text } from '@/components/ui';
 import { describeLateness } from '@/features/invoices';
-import { joinMetadata, useFormatters } from '@/utils';
+import { joinMetadata, preventLineBreaks, useFormatters } from '@/utils';
 
 import type { AssignmentValues } from '../hooks/useAssignmentForm';
 
@@ -15,10 +15,6 @@ interface AssignmentRowProps {
   amount: number;
   showsCustomer: boolean;
   onToggle: () => void;
-}
-
-function preventBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
 }
 
 export function AssignmentRow({
@@ -40,10 +36,10 @@ export function AssignmentRow({
           daysOverdue > 0 ? (
             <>
               {formatMoney(amountDue)} due ·{' '}
-              <Text tone="danger">{preventBreaks(describeLateness(daysOverdue))}</Text>
+              <Text tone="danger">{preventLineBreaks(describeLateness(daysOverdue))}</Text>
             </>
           ) : (
-            `${formatMoney(amountDue)} due ${preventBreaks(formatInlineDate(dueDate))}`
+            `${formatMoney(amountDue)} due ${preventLineBreaks(formatInlineDate(dueDate))}`
           )
         }
         checked={amount > 0}

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useOfflineReason } from '@/api';
 import type { Invoice, Receivable } from '@/api/generated';
-import { ActionBar, FormBody } from '@/components/layout';
+import { FormBody } from '@/components/layout';
 import {
-  Button,
   Card,
   ChipField,
   DateField,
@@ -15,6 +13,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { PAYMENT_METHODS } from '@/features/ledger';
+import { SubmitBar } from '@/features/navigation';
 import { usePickCustomer } from '@/features/pickers';
 import { formatCount, joinMetadata, useFormatters, type Formatters } from '@/utils';
 
@@ -49,7 +48,6 @@ export function PaymentForm(target: PaymentTarget): ReactElement {
   const { control } = form;
   const [customerName, amount] = useWatch({ control, name: ['customerName', 'amount'] });
   const formatters = useFormatters();
-  const offlineReason = useOfflineReason('record payments');
   const pickCustomer = usePickCustomer();
 
   async function changeCustomer(): Promise<void> {
@@ -62,14 +60,12 @@ export function PaymentForm(target: PaymentTarget): ReactElement {
   return (
     <FormBody
       footer={
-        <ActionBar disabledReason={offlineReason}>
-          <Button
-            label="Save payment"
-            loading={isSaving}
-            disabled={offlineReason !== undefined}
-            onPress={submitForm}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Save payment"
+          offlineAction="record payments"
+          loading={isSaving}
+          onPress={submitForm}
+        />
       }
     >
       {invoice ? (

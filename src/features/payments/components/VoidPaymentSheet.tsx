@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { describeError, useApiMutation, useOfflineReason } from '@/api';
+import { useSheetMutation } from '@/api';
 import type { Payment } from '@/api/generated';
 import { voidPaymentMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { FormSheet, RadioRow } from '@/components/ui';
@@ -23,30 +23,23 @@ export function VoidPaymentSheet({ payment, onClose }: VoidPaymentSheetProps): R
   const [selectedReason, setSelectedReason] = useState<string>(VOID_REASONS[0].reason);
   const { formatMoney } = useFormatters();
   const errorMessages = useLedgerErrorMessages();
-  const offlineReason = useOfflineReason();
-  const voiding = useApiMutation(voidPaymentMutation(), {
+  const { mutate, sheetProps } = useSheetMutation(voidPaymentMutation(), {
     successMessage: 'Payment voided',
-    onSuccess: onClose,
-    // The sheet shows the error itself.
-    onError: () => undefined,
+    errorMessages,
+    onClose,
   });
   const invoiceEffect =
     payment.appliedTotal > 0 ? `, and ${formatMoney(payment.appliedTotal)} will be due again` : '';
 
   return (
     <FormSheet
+      {...sheetProps}
       isDestructive
       title="Void this payment?"
       message={`It will no longer count as money received${invoiceEffect}. This can't be undone.`}
       submitLabel={`Void ${formatMoney(payment.amount)}`}
-      onSubmit={() =>
-        voiding.mutate({ path: { id: payment.id }, body: { reason: selectedReason } })
-      }
-      onClose={onClose}
+      onSubmit={() => mutate({ path: { id: payment.id }, body: { reason: selectedReason } })}
       isDirty={false}
-      isSubmitting={voiding.isPending}
-      errorMessage={voiding.isError ? describeError(voiding.error, errorMessages) : null}
-      disabledReason={offlineReason}
     >
       <View role="radiogroup" aria-label="Reason" className="-mx-3.5">
         {VOID_REASONS.map(({ reason, description }) => (

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import { refreshQueries } from '@/api';
 import { getPaymentOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { HeaderButton, ScrollBody } from '@/components/layout';
+import { MoreActionsButton, ScrollBody } from '@/components/layout';
 import { usePermissions } from '@/features/auth';
 import { DetailScreen, QueryContent } from '@/features/navigation';
 import { useDisclosure } from '@/hooks';
@@ -23,15 +23,7 @@ export function PaymentScreen(): ReactElement {
     <DetailScreen
       title="Payment"
       query={query}
-      headerActions={
-        hasMenu && (
-          <HeaderButton
-            icon="ellipsis-horizontal"
-            accessibilityLabel="More actions"
-            onPress={menu.open}
-          />
-        )
-      }
+      headerActions={hasMenu && <MoreActionsButton onPress={menu.open} />}
     >
       <QueryContent query={query} recordName="payment">
         {(payment) => (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Quote } from '@/api/generated';
-import { HeaderButton } from '@/components/layout';
+import { MoreActionsButton } from '@/components/layout';
 import { ActionSheet, useConfirm } from '@/components/ui';
 import { useShareQuote } from '@/features/documents';
 import { useDisclosure } from '@/hooks';
@@ -33,11 +33,7 @@ export function QuoteMenu({ quote }: { quote: Quote }): ReactElement {
 
   return (
     <>
-      <HeaderButton
-        icon="ellipsis-horizontal"
-        accessibilityLabel="More actions"
-        onPress={menu.open}
-      />
+      <MoreActionsButton onPress={menu.open} />
       <ActionSheet
         isOpen={menu.isOpen}
         onClose={menu.close}

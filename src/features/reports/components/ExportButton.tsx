@@ -40,13 +40,13 @@ const EXPORT_OPTIONS: (Omit<SheetAction, 'onPress'> & { recordType: ExportRecord
 export function ExportButton({ selection }: { selection: PeriodSelection }): ReactElement | null {
   const { canExport } = usePermissions();
   const sheet = useDisclosure();
-  const exportRecords = useExport(selection);
+  const { isExporting, exportRecords } = useExport(selection);
   const offlineReason = useOfflineReason('export');
   if (!canExport) return null;
 
   return (
     <>
-      {exportRecords.isPending ? (
+      {isExporting ? (
         <View className="h-11 w-11 items-center justify-center">
           <Spinner accessibilityLabel="Exporting" />
         </View>
@@ -61,7 +61,7 @@ export function ExportButton({ selection }: { selection: PeriodSelection }): Rea
           ...option,
           description: offlineReason ?? description,
           disabled: offlineReason !== undefined,
-          onPress: () => exportRecords.mutate(recordType),
+          onPress: () => exportRecords(recordType),
         }))}
       />
     </>

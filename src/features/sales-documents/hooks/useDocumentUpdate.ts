@@ -1,6 +1,6 @@
 import { toApiError, useApiMutation, type ErrorMessages } from '@/api';
 import { useConfirm } from '@/components/ui';
-import { KIND_LABELS } from '@/features/offline';
+import { describeChangedTotal, KIND_LABELS } from '@/features/offline';
 import { useFormatters } from '@/utils';
 
 import type { DocumentKind, ValidDocumentValues } from '../documentForm';
@@ -28,15 +28,14 @@ export function useDocumentUpdate(
   sendUpdate: (update: DocumentUpdate) => Promise<unknown>,
 ): (update: DocumentUpdate) => Promise<boolean> {
   const confirm = useConfirm();
-  const { formatMoney } = useFormatters();
+  const formatters = useFormatters();
   const { mutateAsync } = useApiMutation(
     { mutationFn: sendUpdate },
     {
       successMessage: `${KIND_LABELS[kind]} saved`,
       errorMessages: {
         ...ERROR_MESSAGES,
-        total_mismatch: ({ total }) =>
-          `The tax changed, so the total is now ${formatMoney(Number(total))}.`,
+        total_mismatch: ({ total }) => describeChangedTotal(Number(total), formatters),
       },
       onError: (error, showDefaultFeedback) => {
         if (toApiError(error).code !== 'stale_version') showDefaultFeedback();

@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useApiMutation, useOfflineReason } from '@/api';
+import { useApiMutation } from '@/api';
 import { updateStoreSettingsMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
-import { Button, Card, MetadataText, ValueRow } from '@/components/ui';
+import { FormBody, useDiscardConfirmation } from '@/components/layout';
+import { Card, MetadataText, ValueRow } from '@/components/ui';
 import { usePermissions, useSession } from '@/features/auth';
-import { DetailScreen, ForbiddenState, navigateBack } from '@/features/navigation';
+import { DetailScreen, ForbiddenState, navigateBack, SubmitBar } from '@/features/navigation';
 import { KEEP_EDITS } from '@/utils';
 
 import { SettingsFields } from '../components/SettingsFields';
@@ -15,7 +15,6 @@ import { pickChangedSettings, settingsFormSchema, toFormValues } from '../settin
 
 function SettingsForm(): ReactElement {
   const { store } = useSession();
-  const offlineReason = useOfflineReason('save settings');
   const form = useForm({
     resolver: zodResolver(settingsFormSchema),
     values: toFormValues(store),
@@ -34,14 +33,12 @@ function SettingsForm(): ReactElement {
   return (
     <FormBody
       footer={
-        <ActionBar disabledReason={offlineReason}>
-          <Button
-            label="Save settings"
-            disabled={offlineReason !== undefined}
-            loading={update.isPending}
-            onPress={saveSettings}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Save settings"
+          offlineAction="save settings"
+          loading={update.isPending}
+          onPress={saveSettings}
+        />
       }
     >
       <SettingsFields control={form.control} />

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useApiMutation, useClientId, useOfflineReason } from '@/api';
+import { useApiMutation, useClientId } from '@/api';
 import { createUserMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { zRole } from '@/api/generated/zod.gen';
-import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
-import { Button, SectionHeader, TextField } from '@/components/ui';
+import { FormBody, useDiscardConfirmation } from '@/components/layout';
+import { SectionHeader, TextField } from '@/components/ui';
+import { SubmitBar } from '@/features/navigation';
 
 import { TEAM_ERROR_MESSAGES } from '../errorMessages';
 import { ASSIGNED_PASSWORD_PROPS, newPasswordSchema } from '../newPassword';
@@ -23,7 +24,6 @@ const userFormSchema = z.object({
 
 export function NewUserForm(): ReactElement {
   const { clientId } = useClientId();
-  const offlineReason = useOfflineReason('add a user');
   const form = useForm<z.infer<typeof userFormSchema>>({
     resolver: zodResolver(userFormSchema),
     defaultValues: { name: '', email: '', password: '', role: 'staff' },
@@ -41,16 +41,14 @@ export function NewUserForm(): ReactElement {
   return (
     <FormBody
       footer={
-        <ActionBar disabledReason={offlineReason}>
-          <Button
-            label="Save user"
-            disabled={offlineReason !== undefined}
-            loading={creation.isPending}
-            onPress={form.handleSubmit((values) =>
-              creation.mutate({ body: { ...values, id: clientId } }),
-            )}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Save user"
+          offlineAction="add a user"
+          loading={creation.isPending}
+          onPress={form.handleSubmit((values) =>
+            creation.mutate({ body: { ...values, id: clientId } }),
+          )}
+        />
       }
     >
       <TextField

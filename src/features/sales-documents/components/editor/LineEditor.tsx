@@ -9,6 +9,7 @@ import {
   MetadataText,
   Money,
   MoneyField,
+  MoneyFieldError,
   QuantityStepper,
   Text,
 } from '@/components/ui';
@@ -16,7 +17,6 @@ import { formatNumber, joinMetadata, useFormatters } from '@/utils';
 
 import type { DocumentControl } from '../../documentForm';
 import { computeLineTotal } from '../../totals';
-import { AmountError } from './AmountError';
 
 /** Every prop is a primitive or a stable reference, so that `memo` skips the unchanged lines. */
 interface LineEditorProps {
@@ -78,7 +78,7 @@ export const LineEditor = memo(function LineEditor(props: LineEditorProps): Reac
         <Money amount={computeLineTotal({ quantity, unitPrice })} className="ml-auto" />
       </View>
       <FieldError control={control} name={quantityName} />
-      <AmountError control={control} name={priceName} />
+      <MoneyFieldError control={control} name={priceName} />
     </CardSection>
   );
 });

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 
-import { AmountRow, Card, MoneyField, TextLink, ValueRow } from '@/components/ui';
+import { AmountRow, Card, MoneyField, MoneyFieldError, TextLink, ValueRow } from '@/components/ui';
 
 import type { DocumentControl } from '../../documentForm';
 import { useLiveTotals } from '../../hooks/useLiveTotals';
 import { formatTaxLabel } from '../../totals';
-import { AmountError } from './AmountError';
 
 interface AdjustmentRowProps {
   control: DocumentControl;
@@ -18,7 +17,7 @@ function AdjustmentRow(props: AdjustmentRowProps): ReactElement {
   return (
     <>
       <ValueRow label={props.label} value={<MoneyField compact {...props} />} />
-      <AmountError control={props.control} name={props.name} />
+      <MoneyFieldError control={props.control} name={props.name} />
     </>
   );
 }
