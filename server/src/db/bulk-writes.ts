@@ -2,6 +2,7 @@ import { getTableColumns, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Database } from './database.ts';
+import { executePrepared } from './prepared-query.ts';
 
 // These statements send all rows as one JSON parameter. A VALUES list needs a parameter per value,
 // of which PostgreSQL accepts 65,535, and takes Drizzle far longer to build. The first row's keys
@@ -14,7 +15,7 @@ export async function insertRows<Table extends PgTable>(
   table: Table,
   rows: Row<Table>[],
 ): Promise<void> {
-  if (rows.length > 0) await database.execute(buildInsert(table, rows));
+  if (rows.length > 0) await executePrepared(database, buildInsert(table, rows));
 }
 
 /**
@@ -36,10 +37,13 @@ export async function upsertRows<Table extends PgTable>(
         ? sql`${column} = excluded.${column}`
         : sql`${column} = ${table}.${column} + excluded.${column}`,
     );
-  await database.execute(sql`
+  await executePrepared(
+    database,
+    sql`
     ${buildInsert(table, rows)}
     on conflict (${joinWithCommas(keyNames.map(toIdentifier))})
-    do update set ${joinWithCommas(assignments)}`);
+    do update set ${joinWithCommas(assignments)}`,
+  );
 }
 
 /**

@@ -7,7 +7,7 @@ import { OperatorError } from '../operator-error.ts';
 export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 export type PooledDatabase = NodePgDatabase & { $client: Pool };
 
-const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function wrapConnection(connection: PoolClient): Database {
   return drizzle(connection, DRIZZLE_OPTIONS);

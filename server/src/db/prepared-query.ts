@@ -1,4 +1,7 @@
-import type { Database } from './database.ts';
+import { hash } from 'node:crypto';
+import type { SQL } from 'drizzle-orm';
+import { PgDialect } from 'drizzle-orm/pg-core';
+import { type Database, DRIZZLE_OPTIONS } from './database.ts';
 import { memoizeByIdentity } from './memoize.ts';
 
 type PlaceholderValues = Record<string, unknown>;
@@ -19,4 +22,15 @@ export function definePreparedQuery<Result>(
     buildQuery(database).prepare(name),
   );
   return (database, values) => getStatement(database).execute(values);
+}
+
+const dialect = new PgDialect(DRIZZLE_OPTIONS);
+
+/**
+ * Runs a raw statement that PostgreSQL plans once per connection. Every distinct text stays
+ * prepared, so all values must be parameters.
+ */
+export async function executePrepared(database: Database, statement: SQL): Promise<void> {
+  const { sql: text, params } = dialect.sqlToQuery(statement);
+  await database.$client.query({ name: hash('sha1', text), text, values: params });
 }

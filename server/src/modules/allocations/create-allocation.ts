@@ -1,5 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
 import type { StoreContext } from '../../context.ts';
-import { sumBy } from '../../db/rows.ts';
 import { createOnce } from '../idempotency/create-once.ts';
 import { allocatePayment, assertSameAccount } from '../ledger/allocations.ts';
 import { assertWithinUnapplied } from '../ledger/balance-assertions.ts';

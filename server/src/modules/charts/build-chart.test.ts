@@ -1,10 +1,10 @@
+import { sumBy } from 'es-toolkit/math';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { changeOrderStatus, createOrder, getMetrics } from '../../../tests/support/factories.ts';
 import { createOrderAt, getReport } from '../../../tests/support/report-factories.ts';
 import { createTestStore, type TestStore } from '../../../tests/support/test-store.ts';
 import { PERIODS } from '../../calendar/periods.ts';
-import { sumBy } from '../../db/rows.ts';
 import type { Chart } from './schemas.ts';
 
 async function getChart(store: TestStore, period: string, referenceDate?: string): Promise<Chart> {

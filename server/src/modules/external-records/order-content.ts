@@ -1,4 +1,4 @@
-import { sumBy } from '../../db/rows.ts';
+import { sumBy } from 'es-toolkit/math';
 import { createInputError } from '../../http/api-error.ts';
 import { MAX_AMOUNT } from '../../http/fields.ts';
 import type { Order, OrderLine } from '../orders/tables.ts';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { max } from 'date-fns/max';
-import { sumBy } from '../../db/rows.ts';
+import { sumBy } from 'es-toolkit/math';
 import type { Invoice } from '../invoices/tables.ts';
 import { allocatePayment } from '../ledger/allocations.ts';
 import { listOpenWriteOffs, reverseWriteOff } from '../ledger/corrections.ts';

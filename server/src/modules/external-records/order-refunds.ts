@@ -1,4 +1,4 @@
-import { sumBy } from '../../db/rows.ts';
+import { sumBy } from 'es-toolkit/math';
 import { refundInvoice, refundUnapplied } from '../ledger/corrections.ts';
 import type { LedgerDraft } from '../ledger/ledger-draft.ts';
 import { listExternalPayments, listRelatedPayments, type OrderAccount } from './order-accounts.ts';

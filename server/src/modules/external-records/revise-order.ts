@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sumBy } from 'es-toolkit/math';
 import { addCalendarDays, countDaysBetween, toLocalDate } from '../../calendar/dates.ts';
-import { sumBy } from '../../db/rows.ts';
 import type { CustomerWithTerms } from '../customers/resolve-customer.ts';
 import { allocatePayment, reverseAllocation } from '../ledger/allocations.ts';
 import { changeInvoice, changePayment, type LedgerDraft } from '../ledger/ledger-draft.ts';

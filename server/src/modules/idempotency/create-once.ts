@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
 import { hasSqlState } from '../../db/database-errors.ts';
 import { matchRecord } from '../../db/expressions.ts';
+import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { getOnlyRow } from '../../db/rows.ts';
 import { ApiError } from '../../http/api-error.ts';
 import { changeStoreRecords } from '../stores/announce-change.ts';
@@ -10,6 +11,18 @@ import { requestHashes } from './tables.ts';
 
 /** Everything that the client sent, path parameters included. */
 type Payload = { id: string } & Record<string, unknown>;
+
+const insertRequestHash = definePreparedQuery('insert_request_hash', (database) =>
+  database
+    .insert(requestHashes)
+    .values({
+      storeId: sql.placeholder('storeId'),
+      recordType: sql.placeholder('recordType'),
+      id: sql.placeholder('id'),
+      payloadHash: sql.placeholder('payloadHash'),
+    })
+    .onConflictDoNothing(),
+);
 
 /** Runs `create` as one transaction, unless a request with the same id and payload already did. */
 export async function createOnce<OperationContext extends StoreContext>(
@@ -40,10 +53,12 @@ export async function claimRequestId(
   payload: Payload,
 ): Promise<boolean> {
   const payloadHash = hash('sha256', JSON.stringify(payload, sortObjectKeys), 'base64');
-  const { rowCount } = await database
-    .insert(requestHashes)
-    .values({ storeId: store.id, recordType, id: payload.id, payloadHash })
-    .onConflictDoNothing();
+  const { rowCount } = await insertRequestHash(database, {
+    storeId: store.id,
+    recordType,
+    id: payload.id,
+    payloadHash,
+  });
   if (rowCount === 1) return true;
 
   const firstRequest = await database

@@ -1,4 +1,4 @@
-import { sumBy } from '../../db/rows.ts';
+import { sumBy } from 'es-toolkit/math';
 import { ApiError } from '../../http/api-error.ts';
 
 /** Each import holds two of the pool's connections, and at times needs a third. */

@@ -1,7 +1,7 @@
 import { and, desc, eq } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 import type { StoreContext } from '../../context.ts';
 import { matchRecord } from '../../db/expressions.ts';
-import { sumBy } from '../../db/rows.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import type { LedgerDraft } from './ledger-draft.ts';
 import { ledgerEntries, type LedgerEntry } from './tables.ts';

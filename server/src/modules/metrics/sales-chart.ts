@@ -1,10 +1,10 @@
 import { and, eq, gte, isNull, lt, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 import { getLocalHour, HOURS_PER_DAY } from '../../calendar/local-time.ts';
 import { toInstantRange } from '../../calendar/periods.ts';
 import type { StoreContext } from '../../context.ts';
 import { sumOrZero } from '../../db/expressions.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
-import { sumBy } from '../../db/rows.ts';
 import { buildChart } from '../charts/build-chart.ts';
 import { defineRangeSumQuery } from '../charts/range-sums.ts';
 import type { Chart } from '../charts/schemas.ts';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sumBy } from 'es-toolkit/math';
 import { describe, expect, it } from 'vitest';
 import {
   buildDocumentInput,
@@ -9,7 +10,6 @@ import {
   readBody,
 } from '../../../tests/support/factories.ts';
 import { createTestStore, type TestStore } from '../../../tests/support/test-store.ts';
-import { sumBy } from '../../db/rows.ts';
 import type { Page } from '../../http/pagination.ts';
 import type { OrderListItem } from './schemas.ts';
 

@@ -1,10 +1,10 @@
 import { and, gte, isNull, or, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math';
+import { pick } from 'es-toolkit/object';
 import { addCalendarDays, getStartOfDay } from '../../calendar/dates.ts';
 import { getToday, type StoreContext } from '../../context.ts';
 import { matchRecord, selectChildRows } from '../../db/expressions.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
-import { sumBy } from '../../db/rows.ts';
 import { createNotFoundError } from '../../http/api-error.ts';
 import { companies } from '../companies/tables.ts';
 import { customerCompanyCondition } from '../customers/customer-summaries.ts';

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 import type { StoreContext } from '../../context.ts';
 import { matchRecord, matchRecords, selectChildRows } from '../../db/expressions.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
-import { sumBy } from '../../db/rows.ts';
 import { inventoryLevels } from '../inventory/tables.ts';
 import { locations } from '../locations/tables.ts';
 import { defineBestMatchQuery } from '../search/find-best-matches.ts';

@@ -1,12 +1,14 @@
+import { type SQL, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit/math';
 import type { Database } from '../../db/database.ts';
-import { sumBy } from '../../db/rows.ts';
+import { executePrepared } from '../../db/prepared-query.ts';
 import type { CustomerSales } from './tables.ts';
 
 // `changed_rows` compares each changed row of customer_sales with what it was before its increment.
 // `first_dates` does the same for each customer's first order, which a cancellation or an import of
 // older orders can move.
-function buildUpdateStatement(incrementSource: string): string {
-  return `
+function buildUpdateStatement(incrementSource: SQL): SQL {
+  return sql`
   with changed_rows as (
     select store_id, customer_id, sales.period, period_start,
       order_count - "orderCount" > 0 as had_orders,
@@ -49,9 +51,6 @@ function buildUpdateStatement(incrementSource: string): string {
     new_customer_count = customer_counts.new_customer_count + excluded.new_customer_count`;
 }
 
-const UPDATE_STATEMENT = buildUpdateStatement(`json_to_recordset($1) as increment (
-  "storeId" uuid, "customerId" uuid, period period, "periodStart" date, "orderCount" integer)`);
-
 /** Call it after `increments` were added to `customerSales`, whose row locks it relies on. */
 export async function updateCustomerCounts(
   database: Database,
@@ -59,11 +58,9 @@ export async function updateCustomerCounts(
 ): Promise<void> {
   const changes = listOrderCountChanges(increments);
   if (changes.length === 0) return;
-  await database.$client.query({
-    name: 'update_customer_counts',
-    text: UPDATE_STATEMENT,
-    values: [JSON.stringify(changes)],
-  });
+  const source = sql`json_to_recordset(${JSON.stringify(changes)}) as increment (
+    "storeId" uuid, "customerId" uuid, period period, "periodStart" date, "orderCount" integer)`;
+  await executePrepared(database, buildUpdateStatement(source));
 }
 
 /** Like `updateCustomerCounts`, for a table that holds one increment per `customerSales` row. */
@@ -71,12 +68,11 @@ export async function updateCustomerCountsFromTable(
   database: Database,
   tableName: string,
 ): Promise<void> {
-  await database.$client.query(
-    buildUpdateStatement(`(
-    select store_id, customer_id, period, period_start, order_count from ${tableName}
-    where order_count <> 0
-  ) as increment ("storeId", "customerId", period, "periodStart", "orderCount")`),
-  );
+  const source = sql`(
+    select store_id, customer_id, period, period_start, order_count
+    from ${sql.identifier(tableName)} where order_count <> 0
+  ) as increment ("storeId", "customerId", period, "periodStart", "orderCount")`;
+  await database.execute(buildUpdateStatement(source));
 }
 
 /** Returns one increment per row whose order count changes. A payment changes none. */

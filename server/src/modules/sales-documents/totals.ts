@@ -1,4 +1,4 @@
-import { sumBy } from '../../db/rows.ts';
+import { sumBy } from 'es-toolkit/math';
 
 const PPM_DENOMINATOR = 1_000_000n;
 

@@ -1,4 +1,4 @@
-import { sumBy } from '../../../db/rows.ts';
+import { sumBy } from 'es-toolkit/math';
 import type { OrderStatus } from '../../orders/order-status.ts';
 import { type Cells, type Column, defineLayout, type RecordInput } from './layout.ts';
 import {
