@@ -11,6 +11,7 @@ import { serverSocketService } from '@/services/socketService';
 import { FIXED_LOGIN_RESULT } from './fixedAccountSignIn';
 
 export interface EchoServer {
+  url: string;
   /** For emitting scripted events and dropping connections. */
   io: Server<ClientEvents, ServerEvents>;
   /** Connects to this server, whatever the session's address is. */
@@ -70,6 +71,7 @@ export async function startEchoServer(): Promise<EchoServer> {
   await once(httpServer.listen(0, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
   return {
+    url,
     io,
     socketService: {
       openSocket: (_baseUrl, accessToken) => serverSocketService.openSocket(url, accessToken),

@@ -3,12 +3,11 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useApiMutation, useClientId, useOfflineReason } from '@/api';
+import { useApiMutation, useClientId } from '@/api';
 import type { LocationSummary } from '@/api/generated';
 import { createProductMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { ActionBar, FormBody, useDiscardConfirmation } from '@/components/layout';
+import { FormBody, useDiscardConfirmation } from '@/components/layout';
 import {
-  Button,
   Card,
   MetadataText,
   MoneyField,
@@ -16,7 +15,7 @@ import {
   SwitchField,
   TextField,
 } from '@/components/ui';
-import { navigateBack } from '@/features/navigation';
+import { navigateBack, SubmitBar } from '@/features/navigation';
 
 import { useConfirmExistingSku } from '../hooks/useConfirmExistingSku';
 import {
@@ -29,7 +28,6 @@ import {
 export function ProductForm({ locations }: { locations: LocationSummary[] }): ReactElement {
   const { returnsToPicker } = useLocalSearchParams<{ returnsToPicker?: string }>();
   const { clientId } = useClientId();
-  const offlineReason = useOfflineReason('add a product');
   const confirmExistingSku = useConfirmExistingSku();
   const form = useForm({
     resolver: zodResolver(productFormSchema),
@@ -55,14 +53,12 @@ export function ProductForm({ locations }: { locations: LocationSummary[] }): Re
   return (
     <FormBody
       footer={
-        <ActionBar disabledReason={offlineReason}>
-          <Button
-            label="Save product"
-            disabled={offlineReason !== undefined}
-            loading={formState.isSubmitting || create.isPending}
-            onPress={form.handleSubmit(saveProduct)}
-          />
-        </ActionBar>
+        <SubmitBar
+          label="Save product"
+          offlineAction="add a product"
+          loading={formState.isSubmitting || create.isPending}
+          onPress={form.handleSubmit(saveProduct)}
+        />
       }
     >
       <TextField control={control} name="name" label="Name" maxLength={200} returnKeyType="next" />
