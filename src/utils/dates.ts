@@ -92,9 +92,10 @@ export function formatTimestamp(instant: Instant, format: DateFormat): string {
 /** "Oct 1 – Oct 22". Both ends are inclusive, and both show the year if either needs it. */
 export function formatDateRange(from: CalendarDate, to: CalendarDate, format: DateFormat): string {
   if (from === to) return formatShortDate(from, format);
-  const isYearImplied = [from, to].every((date) => isInCurrentYear(date, format.timezone));
-  const fields = isYearImplied ? MONTH_AND_DAY : FULL_DATE;
-  return `${formatDateFields(from, fields, format)} – ${formatDateFields(to, fields, format)}`;
+  const isWithinOneYear = from.slice(0, 4) === to.slice(0, 4);
+  return isWithinOneYear
+    ? `${formatDateFields(from, MONTH_AND_DAY, format)} – ${formatShortDate(to, format)}`
+    : `${formatDateFields(from, FULL_DATE, format)} – ${formatDateFields(to, FULL_DATE, format)}`;
 }
 
 /** Like `formatDateRange`, but a period that contains today ends today. */

@@ -63,6 +63,17 @@ describe('corrections', () => {
     expect(await screen.findByText('$40.00 refunded')).toBeVisible();
   });
 
+  test('money that no invoice can take is refunded from the assignment screen', async () => {
+    const { store, addPayment } = await createTestAccount();
+    const payment = await addPayment(4000);
+    await renderApp({ store, path: `/payments/${payment.id}/assign` });
+
+    await pressControl('Refund payment');
+    await pressControl('Refund $40.00');
+
+    expect(await screen.findByText('Refunded')).toBeVisible();
+  });
+
   test('an order refund is limited to what was paid', async () => {
     const { store, addOrder } = await createTestAccount();
     const order = await addOrder(6000);

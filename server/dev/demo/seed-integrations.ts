@@ -33,7 +33,7 @@ interface WebOrder {
 const FIRST_RECENT_ORDER_NUMBER = 4801;
 const LAST_HISTORY_DAY = 8;
 const DAYS_BETWEEN_ORDERS = 3;
-const ORDERS_PER_NEW_BUYER = 2;
+const ORDERS_PER_NEW_BUYER = 3;
 const GUEST_PROBABILITY = 0.15;
 
 const RECENT_ORDERS: WebOrder[] = [

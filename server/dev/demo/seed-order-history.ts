@@ -41,10 +41,12 @@ export async function seedOrderHistory(demo: DemoStore): Promise<void> {
 
 function generateOrder(demand: number): NewOrder {
   const products = faker.helpers.arrayElements(DEMO_PRODUCTS, { min: 2, max: 4 });
-  const lineBudget = (demand * faker.number.int({ min: 130_000, max: 270_000 })) / products.length;
+  const orderBudget = demand * faker.number.int({ min: 130_000, max: 270_000 });
+  // Each line's share follows its price, so that tools earn more than consumables.
+  const averageQuantity = orderBudget / sumBy(products, ({ price }) => price);
   const lines = products.map(({ id, price }) => ({
     productId: id,
-    quantity: Math.ceil(lineBudget / price),
+    quantity: Math.ceil(averageQuantity * faker.number.float({ min: 0.6, max: 1.3 })),
     unitPrice: price,
   }));
   const subtotal = sumBy(lines, (line) => line.quantity * line.unitPrice);

@@ -6,6 +6,7 @@ import type { Tone } from '@/theme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { MetadataText } from './MetadataText';
 import { Text } from './Text';
 
 export interface TimelineEntry {
@@ -33,9 +34,7 @@ export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): Re
           </View>
           <View className="flex-1 pb-3 pt-px">
             <Text weight="medium">{title}</Text>
-            <Text variant="metadata" tone="muted">
-              {metadata}
-            </Text>
+            <MetadataText>{metadata}</MetadataText>
             {body ? (
               <View className="mt-1.5 rounded-control bg-surface-muted px-3 py-2">
                 <Text selectable variant="label" weight="regular">

@@ -17,7 +17,7 @@ export const NOTIFICATION_TYPES: Record<NotificationType, TypeAppearance> = {
     tone: 'info',
     noun: 'new order',
     settingTitle: 'New orders',
-    settingSubtitle: 'From your storefront or team',
+    settingSubtitle: 'From your online store or team',
   },
   failed_payment: {
     icon: 'alert-circle-outline',

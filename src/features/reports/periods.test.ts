@@ -11,7 +11,7 @@ const formatters = createFormatters({
 
 test.each([
   ['day', 'Mar 30, 2024'],
-  ['week', 'Mar 18, 2024 – Mar 24, 2024'],
+  ['week', 'Mar 18 – Mar 24, 2024'],
   ['month', 'February 2024'],
   ['quarter', 'Q4 2023'],
   ['year', '2023'],

@@ -10,7 +10,7 @@ import {
   payOrder,
   readBody,
 } from '../../../tests/support/factories.ts';
-import { requestVoid } from '../../../tests/support/ledger-factories.ts';
+import { requestVoid, requestWriteOff } from '../../../tests/support/ledger-factories.ts';
 import { createOrderAt } from '../../../tests/support/report-factories.ts';
 import { createTestStore, type TestStore } from '../../../tests/support/test-store.ts';
 import { ALL_TIME } from '../../calendar/periods.ts';
@@ -84,6 +84,16 @@ test('an invoice row has its dates and what is outstanding', async () => {
       Status: 'open',
       Outstanding: '11.00',
     },
+  ]);
+});
+
+test('an invoice that is written off in full has the status written_off', async () => {
+  const store = await createTestStore();
+  const order = await createOrder(store);
+  await readBody(requestWriteOff(store, order, order.total));
+
+  expect(await exportRows(store, 'invoices')).toMatchObject([
+    { Status: 'written_off', Paid: '0.00', Outstanding: '0.00' },
   ]);
 });
 

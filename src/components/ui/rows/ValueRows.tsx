@@ -18,8 +18,8 @@ interface ValueRowProps {
 export function ValueRow({ label, value, tone, isTotal = false }: ValueRowProps): ReactElement {
   const variant = isTotal ? 'heading' : 'body';
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <Text variant={variant} tone={isTotal ? 'default' : 'muted'} className="max-w-full">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Text variant={variant} tone={isTotal ? 'default' : 'muted'} className="max-w-full grow">
         {label}
       </Text>
       {typeof value === 'string' ? (

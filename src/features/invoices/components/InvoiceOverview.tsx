@@ -13,7 +13,10 @@ function BalanceRows({ invoice }: { invoice: Invoice }): ReactElement {
     { label: 'Refunded', amount: invoice.refundedTotal },
     { label: 'Written off', amount: invoice.writtenOffTotal },
     { label: 'Cancelled', amount: invoice.voidedAt ? invoice.total - invoice.creditedTotal : 0 },
-    { label: 'Payments', amount: invoice.appliedTotal },
+    {
+      label: invoice.refundedTotal > 0 ? 'Paid after refunds' : 'Payments',
+      amount: invoice.appliedTotal,
+    },
   ].filter(({ amount }) => amount > 0);
 
   return (

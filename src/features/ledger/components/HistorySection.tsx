@@ -29,8 +29,12 @@ export function HistorySection({
     return {
       ...appearance,
       key: entry.id,
-      title: joinMetadata(`${formatMoney(entry.amount)} ${outcome}`, getCounterpart(entry)),
-      metadata: joinMetadata(formatDateTime(entry.createdAt), entry.authorName),
+      title: `${formatMoney(entry.amount)} ${outcome}`,
+      metadata: joinMetadata(
+        getCounterpart(entry),
+        formatDateTime(entry.createdAt),
+        entry.authorName,
+      ),
       body: entry.reason,
     };
   });

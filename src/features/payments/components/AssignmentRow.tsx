@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { ProposedInvoice } from '@/api/generated';
 import { CheckboxRow, FieldError, MetadataText, MoneyField, Text } from '@/components/ui';
 import { describeLateness } from '@/features/invoices';
-import { joinMetadata, preventLineBreaks, useFormatters } from '@/utils';
+import { preventLineBreaks, useFormatters } from '@/utils';
 
 import type { AssignmentValues } from '../hooks/useAssignmentForm';
 
@@ -27,25 +27,33 @@ export function AssignmentRow({
   const { id, number, customerName, amountDue, dueDate, daysOverdue } = invoice;
   const { formatInlineDate, formatMoney } = useFormatters();
   const fieldName = `amounts.${id}` as const;
+  const customerLine = showsCustomer ? `${customerName}\n` : '';
+  const subtitlePrefix = `${customerLine}${formatMoney(amountDue)} due`;
 
   return (
     <View>
       <CheckboxRow
-        title={joinMetadata(number, showsCustomer && customerName)}
+        title={number}
         subtitle={
           daysOverdue > 0 ? (
             <>
-              {formatMoney(amountDue)} due ·{' '}
+              {subtitlePrefix} ·{' '}
               <Text tone="danger">{preventLineBreaks(describeLateness(daysOverdue))}</Text>
             </>
           ) : (
-            `${formatMoney(amountDue)} due ${preventLineBreaks(formatInlineDate(dueDate))}`
+            `${subtitlePrefix} ${preventLineBreaks(formatInlineDate(dueDate))}`
           )
         }
         checked={amount > 0}
         onPress={onToggle}
         controls={
-          <MoneyField compact control={control} name={fieldName} label={`Amount for ${number}`} />
+          <MoneyField
+            compact
+            className="min-w-[104px]"
+            control={control}
+            name={fieldName}
+            label={`Amount for ${number}`}
+          />
         }
       />
       <View className="-mt-1 items-end px-3.5 pb-2">

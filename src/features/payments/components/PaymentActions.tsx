@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { useOfflineReason } from '@/api';
-import { refundPayment, type Payment } from '@/api/generated';
+import type { Payment } from '@/api/generated';
 import { ActionBar } from '@/components/layout';
 import { ActionSheet, Button } from '@/components/ui';
-import { CorrectionSheet, openAssignment } from '@/features/ledger';
+import { openAssignment } from '@/features/ledger';
 import { useDisclosure, type Disclosure } from '@/hooks';
 
+import { RefundPaymentSheet } from './RefundPaymentSheet';
 import { VoidPaymentSheet } from './VoidPaymentSheet';
 
 interface PaymentActionsProps {
@@ -58,17 +59,7 @@ export function PaymentActions({ payment, menu }: PaymentActionsProps): ReactEle
           },
         ]}
       />
-      {refundSheet.isOpen && (
-        <CorrectionSheet
-          title="Refund payment"
-          message="Records money that you return to the customer yourself. Sales don't change. This can't be undone."
-          verb="Refund"
-          successMessage="Refund recorded"
-          maximumAmount={unapplied}
-          saveCorrection={(body) => refundPayment({ path: { id }, body })}
-          onClose={refundSheet.close}
-        />
-      )}
+      {refundSheet.isOpen && <RefundPaymentSheet payment={payment} onClose={refundSheet.close} />}
       {voidSheet.isOpen && <VoidPaymentSheet payment={payment} onClose={voidSheet.close} />}
     </>
   );

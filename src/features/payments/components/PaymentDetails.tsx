@@ -49,7 +49,7 @@ export function PaymentDetails({ payment }: PaymentProps): ReactElement {
     <>
       <BalanceCard payment={payment} />
       {payment.voidedAt !== null && (
-        <Notice tone="neutral" message="A voided payment counts in no total." />
+        <Notice tone="neutral" message="A voided payment isn't included in any total." />
       )}
       <Card>
         <CustomerContactRow customer={payment.customer} />

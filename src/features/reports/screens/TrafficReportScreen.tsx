@@ -2,7 +2,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { refreshQueries } from '@/api';
 import { getTrafficReportOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { ScrollBody } from '@/components/layout';
 import { EmptyState } from '@/components/ui';
 import { usePermissions } from '@/features/auth';
 import { DetailScreen } from '@/features/navigation';
@@ -30,16 +32,18 @@ export function TrafficReportScreen(): ReactElement {
 
   return (
     <DetailScreen title="Traffic report" query={traffic}>
-      {traffic.data?.isTrafficSetUp !== false && <PeriodToolbar selection={selection} />}
-      <ReportBody query={traffic}>
-        {(report) =>
-          report.isTrafficSetUp ? (
-            <TrafficBreakdown report={report} />
-          ) : (
-            <EmptyState icon="globe-outline" title="Not set up" {...guidance} />
-          )
-        }
-      </ReportBody>
+      {traffic.data?.isTrafficSetUp === false ? (
+        <ScrollBody onRefresh={() => refreshQueries(traffic)}>
+          <EmptyState icon="globe-outline" title="Not set up" {...guidance} />
+        </ScrollBody>
+      ) : (
+        <>
+          <PeriodToolbar selection={selection} />
+          <ReportBody query={traffic}>
+            {(report) => <TrafficBreakdown report={report} />}
+          </ReportBody>
+        </>
+      )}
     </DetailScreen>
   );
 }
