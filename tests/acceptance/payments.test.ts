@@ -252,6 +252,22 @@ describe('recording a payment', () => {
     expect((await listPayments({ client: store.client })).data.items).toHaveLength(1);
   });
 
+  test('closed after a lost response warns that it may be recorded', async () => {
+    const { store, addOrder } = await createTestAccount();
+    const order = await addOrder(6000);
+    const proxy = await startFaultProxy(store);
+    await renderApp({ store: proxy.store, path: `/invoices/${order.invoiceId}` });
+    await pressControl('Record payment');
+    await fillField('Amount', '20');
+    proxy.setFault('POST /api/payments', 'dropResponse');
+    await pressControl('Save payment');
+    await screen.findByText(/^Can't reach your store/);
+
+    await pressControl('Close');
+
+    expect(screen.getByText(/^It may already be recorded/)).toBeOnTheScreen();
+  });
+
   test('is not open to staff', async () => {
     const { store } = await createTestAccount();
     await renderApp({ store, role: 'staff', path: '/payments/new' });

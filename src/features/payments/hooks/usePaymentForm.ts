@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useApiMutation, useClientId } from '@/api';
@@ -11,11 +11,20 @@ import {
   getReceivableOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { useDiscardConfirmation } from '@/components/layout';
+import type { ConfirmOptions } from '@/components/ui';
 import { PAYMENT_METHODS, useLedgerErrorMessages } from '@/features/ledger';
 import { navigateBack } from '@/features/navigation';
 import { useFormatters } from '@/utils';
 
 import { createPaymentFormSchema, type PaymentValues } from '../paymentFormSchema';
+
+// The usual text says that nothing was saved, after which the payment would be entered twice.
+const UNCONFIRMED_PAYMENT_WARNING: ConfirmOptions = {
+  title: 'Leave this payment?',
+  message: 'It may already be recorded. Check your payments before you enter it again.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
 
 export interface PaymentTarget {
   customer?: CustomerContact;
@@ -62,7 +71,11 @@ export function usePaymentForm(target: PaymentTarget): PaymentFormState {
   const { formatMoney, getToday, toNoonInstant } = useFormatters();
   const { clientId } = useClientId();
   const form = usePrefilledForm(target);
-  const { leaveWithoutConfirmation } = useDiscardConfirmation(form.formState.isDirty);
+  const [mayBeRecorded, setMayBeRecorded] = useState(false);
+  const { leaveWithoutConfirmation } = useDiscardConfirmation(
+    form.formState.isDirty || mayBeRecorded,
+    mayBeRecorded ? UNCONFIRMED_PAYMENT_WARNING : undefined,
+  );
 
   const customerId = useWatch({ control: form.control, name: 'customerId' });
   const { data: receivable } = useQuery({
@@ -85,7 +98,8 @@ export function usePaymentForm(target: PaymentTarget): PaymentFormState {
     onSuccess: (payment) => leaveWithoutConfirmation(() => leaveEditor(payment)),
   });
 
-  const submitForm = form.handleSubmit(({ amount, method, reference, receivedAt }) =>
+  const submitForm = form.handleSubmit(({ amount, method, reference, receivedAt }) => {
+    setMayBeRecorded(true);
     creation.mutate({
       body: {
         id: clientId,
@@ -96,8 +110,8 @@ export function usePaymentForm(target: PaymentTarget): PaymentFormState {
         reference: reference || undefined,
         receivedAt: receivedAt === getToday() ? undefined : toNoonInstant(receivedAt),
       },
-    }),
-  );
+    });
+  });
 
   return { form, receivable, isSaving: creation.isPending, submitForm };
 }
