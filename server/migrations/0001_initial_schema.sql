@@ -485,6 +485,13 @@ CREATE TABLE "customer_sales" (
 	CONSTRAINT "customer_sales_store_id_customer_id_period_period_start_pk" PRIMARY KEY("store_id","customer_id","period","period_start")
 );
 --> statement-breakpoint
+CREATE TABLE "daily_registrations" (
+	"store_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"customer_count" integer NOT NULL,
+	CONSTRAINT "daily_registrations_store_id_local_date_pk" PRIMARY KEY("store_id","local_date")
+);
+--> statement-breakpoint
 CREATE TABLE "daily_totals" (
 	"store_id" uuid NOT NULL,
 	"local_date" date NOT NULL,
@@ -659,6 +666,7 @@ ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_stores_id_fk" FOREIGN KEY (
 ALTER TABLE "quotes" ADD CONSTRAINT "quotes_store_id_customer_id_customers_store_id_id_fk" FOREIGN KEY ("store_id","customer_id") REFERENCES "public"."customers"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_counts" ADD CONSTRAINT "customer_counts_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customer_sales" ADD CONSTRAINT "customer_sales_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "daily_registrations" ADD CONSTRAINT "daily_registrations_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "daily_totals" ADD CONSTRAINT "daily_totals_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "product_sales" ADD CONSTRAINT "product_sales_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "document_counters" ADD CONSTRAINT "document_counters_store_id_stores_id_fk" FOREIGN KEY ("store_id") REFERENCES "public"."stores"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -677,7 +685,6 @@ CREATE UNIQUE INDEX "customers_external_id" ON "customers" USING btree ("store_i
 CREATE INDEX "customers_by_email" ON "customers" USING btree ("store_id","email");--> statement-breakpoint
 CREATE INDEX "customers_by_phone" ON "customers" USING btree ("store_id","normalized_phone") WHERE "customers"."normalized_phone" is not null;--> statement-breakpoint
 CREATE INDEX "customers_by_company" ON "customers" USING btree ("store_id","company_id","sort_name","id") WHERE "customers"."company_id" is not null;--> statement-breakpoint
-CREATE INDEX "customers_by_registration" ON "customers" USING btree ("store_id","registered_at");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("store_id","sort_name","id") WHERE not "customers"."is_guest";--> statement-breakpoint
 CREATE INDEX "customers_by_last_use" ON "customers" USING btree ("store_id","last_used_at","id") WHERE not "customers"."is_guest";--> statement-breakpoint
 CREATE INDEX "customers_by_trigram" ON "customers" USING gin (("store_id"::text),"search_text" gin_trgm_ops) WITH (gin_pending_list_limit=128);--> statement-breakpoint

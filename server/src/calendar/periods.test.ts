@@ -1,4 +1,4 @@
-import * as fastCheck from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getStartOfDay, toLocalDate } from './dates.ts';
 import { getPeriodRange, PERIODS, toInstantRange } from './periods.ts';
@@ -26,15 +26,15 @@ describe('getStartOfDay', () => {
 });
 
 describe('toInstantRange', () => {
-  it('contains every instant whose local date is in the period', () => {
-    const property = fastCheck.property(
-      fastCheck.date({
+  it('contains every instant whose local date is in the period', async () => {
+    const property = fc.property(
+      fc.date({
         min: new Date('2000-01-01'),
         max: new Date('2040-01-01'),
         noInvalidDate: true,
       }),
-      fastCheck.constantFrom(...Intl.supportedValuesOf('timeZone')),
-      fastCheck.constantFrom(...PERIODS),
+      fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
+      fc.constantFrom(...PERIODS),
       (instant, timezone, period) => {
         const range = getPeriodRange(period, toLocalDate(instant, timezone));
         const { start, end } = toInstantRange(range, timezone);
@@ -42,6 +42,6 @@ describe('toInstantRange', () => {
       },
     );
 
-    fastCheck.assert(property, { seed: 1, numRuns: 500 });
+    await fc.assert(property, { seed: 1, numRuns: 500 });
   });
 });

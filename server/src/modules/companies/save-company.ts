@@ -15,15 +15,13 @@ export async function createCompany(
   input: NewCompany,
 ): Promise<CompanyDetail> {
   await createOnce(context, 'company', input, ({ database, store, now }) =>
-    database
-      .insert(companies)
-      .values({
-        ...toCompanyFields(input),
-        storeId: store.id,
-        id: input.id,
-        lastUsedAt: now,
-        createdAt: now,
-      }),
+    database.insert(companies).values({
+      ...toCompanyFields(input),
+      storeId: store.id,
+      id: input.id,
+      lastUsedAt: now,
+      createdAt: now,
+    }),
   );
   return getCompany(context, input.id);
 }

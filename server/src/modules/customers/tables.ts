@@ -54,7 +54,6 @@ export const customers = pgTable(
     index('customers_by_company')
       .on(table.storeId, table.companyId, table.sortName, table.id)
       .where(sql`${table.companyId} is not null`),
-    index('customers_by_registration').on(table.storeId, table.registeredAt),
     ...createSearchIndexes('customers', table, sql`not ${table.isGuest}`),
   ],
 );

@@ -1,8 +1,11 @@
 import { compact } from 'es-toolkit/array';
+import { toLocalDate } from '../../calendar/dates.ts';
 import { insertRows, updateRows } from '../../db/bulk-writes.ts';
+import { incrementRows } from '../../db/increment-rows.ts';
 import { createInputError } from '../../http/api-error.ts';
 import { deriveCustomerColumns } from '../customers/derive-customer-columns.ts';
 import { type Customer, customers } from '../customers/tables.ts';
+import { type DailyRegistrations, dailyRegistrations } from '../rollups/tables.ts';
 import {
   addNewCustomer,
   type CustomerIndex,
@@ -30,6 +33,7 @@ interface CustomerBatch {
   index: CustomerIndex;
   companyIdsByName: Map<string, string>;
   changedCustomers: Set<Customer>;
+  registrationIncrements: DailyRegistrations[];
 }
 
 /** Matches by external id, then by e-mail address; a record with neither, by phone and name. */
@@ -54,6 +58,7 @@ export async function upsertCustomers(
       compact(currentRecords.map((record) => record.companyName)),
     ),
     changedCustomers: new Set(),
+    registrationIncrements: [],
   };
 
   const results = await applyDeliveries(
@@ -64,6 +69,7 @@ export async function upsertCustomers(
   );
   await insertRows(transaction.database, customers, [...batch.index.newCustomers]);
   await updateRows(transaction.database, customers, [...batch.changedCustomers]);
+  await incrementRows(transaction.database, dailyRegistrations, batch.registrationIncrements);
   return results;
 }
 
@@ -91,15 +97,28 @@ function applyCustomer(batch: CustomerBatch, record: ExternalCustomer): Accepted
       isGuest: false,
     });
     Object.assign(newCustomer, mergeFields(batch, newCustomer, record));
+    countRegistration(batch, newCustomer, 1);
     return { outcome: 'created', id: newCustomer.id };
   }
 
   const fields = mergeFields(batch, customer, record);
   if (!hasChanges(customer, fields)) return { outcome: 'unchanged', id: customer.id };
+  countRegistration(batch, customer, -1);
   Object.assign(customer, fields, { version: customer.version + 1 });
+  countRegistration(batch, customer, 1);
   indexCustomer(index, customer);
   batch.changedCustomers.add(customer);
   return { outcome: 'updated', id: customer.id };
+}
+
+function countRegistration(
+  batch: CustomerBatch,
+  { storeId, registeredAt }: Customer,
+  sign: 1 | -1,
+): void {
+  if (!registeredAt) return;
+  const localDate = toLocalDate(registeredAt, batch.index.transaction.store.timezone);
+  batch.registrationIncrements.push({ storeId, localDate, customerCount: sign });
 }
 
 /** Two storefront accounts can share an e-mail address, and must not overwrite each other. */

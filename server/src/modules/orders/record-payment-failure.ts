@@ -13,7 +13,7 @@ export async function recordPaymentFailure(
   transaction: StoreContext,
   invoice: Invoice,
   reason: string | null,
-  failedAt: Date = transaction.now,
+  failedAt = transaction.now,
 ): Promise<void> {
   const { storeId, orderId, amountDue } = invoice;
   if (amountDue === 0) return;

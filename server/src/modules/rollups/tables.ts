@@ -125,3 +125,16 @@ export const productSales = pgTable(
 );
 
 export type ProductSales = typeof productSales.$inferSelect;
+
+/** How many customers opened a storefront account on each date. */
+export const dailyRegistrations = pgTable(
+  'daily_registrations',
+  {
+    storeId: createStoreIdColumn(),
+    localDate: date().notNull(),
+    customerCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.storeId, table.localDate] })],
+);
+
+export type DailyRegistrations = typeof dailyRegistrations.$inferSelect;

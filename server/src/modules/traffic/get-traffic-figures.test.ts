@@ -55,3 +55,13 @@ test('registered users are the storefront accounts opened in the period', async 
   expect((await getMetrics(store, { period: 'month' })).registeredUsers).toBe(1);
   expect((await getMetrics(store, { period: 'all' })).registeredUsers).toBe(2);
 });
+
+test('a corrected registration date moves the user to its period', async () => {
+  const { store, putCustomer } = await createStorefront();
+  await readBody(putCustomer({ registeredAt: '2026-10-02T12:00:00Z' }));
+
+  await readBody(putCustomer({ registeredAt: '2026-09-02T12:00:00Z' }));
+
+  expect((await getMetrics(store, { period: 'month' })).registeredUsers).toBe(0);
+  expect((await getMetrics(store, { period: 'all' })).registeredUsers).toBe(1);
+});

@@ -1,12 +1,11 @@
-import { and, between, count, eq, gte, lt, sql } from 'drizzle-orm';
-import { getPeriodRange, toInstantRange } from '../../calendar/periods.ts';
+import { and, between, eq, gte, sql } from 'drizzle-orm';
+import { getPeriodRange } from '../../calendar/periods.ts';
 import type { StoreContext } from '../../context.ts';
 import { sumOrZero } from '../../db/expressions.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { getOnlyRow } from '../../db/rows.ts';
-import { customers } from '../customers/tables.ts';
 import type { ResolvedPeriod } from '../metrics/schemas.ts';
-import { dailyTotals } from '../rollups/tables.ts';
+import { dailyRegistrations, dailyTotals } from '../rollups/tables.ts';
 import { countLiveVisitors } from './count-live-visitors.ts';
 import type { TrafficFigures } from './schemas.ts';
 import { dailyTraffic } from './tables.ts';
@@ -35,13 +34,12 @@ const selectStorefrontOrderCount = definePreparedQuery('count_storefront_orders'
 
 const selectRegistrationCount = definePreparedQuery('count_registrations', (database) =>
   database
-    .select({ count: count() })
-    .from(customers)
+    .select({ count: sumOrZero(dailyRegistrations.customerCount) })
+    .from(dailyRegistrations)
     .where(
       and(
-        eq(customers.storeId, storeId),
-        gte(customers.registeredAt, sql.placeholder('start')),
-        lt(customers.registeredAt, sql.placeholder('end')),
+        eq(dailyRegistrations.storeId, storeId),
+        between(dailyRegistrations.localDate, sql.placeholder('from'), sql.placeholder('to')),
       ),
     ),
 );
@@ -53,7 +51,7 @@ export async function getTrafficFigures(
   const { database, store } = context;
   // For `all` this range also holds the accounts that were opened before the first order.
   const range = getPeriodRange(period, from);
-  const values = { storeId: store.id, ...range, ...toInstantRange(range, store.timezone) };
+  const values = { storeId: store.id, ...range };
   const [[visits = 0], orderRows, registrationRows, liveVisitors] = await Promise.all([
     sumVisitsByRange(context, [range]),
     selectStorefrontOrderCount(database, values),

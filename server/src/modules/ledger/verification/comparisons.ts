@@ -1,13 +1,20 @@
 import { getTableColumns, getTableName, type SQL, sql, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { OPEN_ORDER_STATUSES } from '../../orders/order-status.ts';
-import { customerCounts, customerSales, dailyTotals, productSales } from '../../rollups/tables.ts';
+import {
+  customerCounts,
+  customerSales,
+  dailyRegistrations,
+  dailyTotals,
+  productSales,
+} from '../../rollups/tables.ts';
 import type { Store } from '../../stores/tables.ts';
 import type { LedgerEntry } from '../tables.ts';
 import type { Comparison } from './compare-rows.ts';
 import {
   recomputeCustomerCounts,
   recomputeCustomerSales,
+  recomputeDailyRegistrations,
   recomputeDailyTotals,
   recomputeProductSales,
 } from './recomputed-rollups.ts';
@@ -24,6 +31,7 @@ export function listComparisons(store: Store): Comparison[] {
     compareRollup(store, customerSales, recomputeCustomerSales(store)),
     compareRollup(store, customerCounts, recomputeCustomerCounts(store)),
     compareRollup(store, productSales, recomputeProductSales(store)),
+    compareRollup(store, dailyRegistrations, recomputeDailyRegistrations(store)),
     compareReservedStock(store),
   ];
 }

@@ -81,6 +81,14 @@ export function recomputeProductSales(store: StoreKey): SQL {
     group by store_id, period, period_start, product_id`;
 }
 
+export function recomputeDailyRegistrations(store: StoreKey): SQL {
+  return sql`
+    select store_id, (registered_at at time zone ${store.timezone})::date as local_date, count(*)
+    from customers
+    where store_id = ${store.id} and registered_at is not null
+    group by store_id, local_date`;
+}
+
 /** Sums `source` per `localDate`. A column that `sums` does not name is zero. */
 function selectDailySums(source: SQL, localDate: SQL, sums: DailySums): SQL {
   const expressions = new Map(Object.entries(sums));
