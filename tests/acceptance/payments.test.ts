@@ -268,6 +268,20 @@ describe('recording a payment', () => {
     expect(screen.getByText(/^It may already be recorded/)).toBeOnTheScreen();
   });
 
+  test('closed after a rejection says that it was not saved', async () => {
+    const { store, addOrder } = await createTestAccount();
+    const order = await addOrder(6000);
+    await renderApp({ store, role: 'finance', path: `/invoices/${order.invoiceId}` });
+    await pressControl('Record payment');
+    await fillField('Reference (optional)', 'NUL \0');
+    await pressControl('Save payment');
+    await screen.findByRole('alert');
+
+    await pressControl('Close');
+
+    expect(screen.getByText("What you entered hasn't been saved.")).toBeOnTheScreen();
+  });
+
   test('is not open to staff', async () => {
     const { store } = await createTestAccount();
     await renderApp({ store, role: 'staff', path: '/payments/new' });

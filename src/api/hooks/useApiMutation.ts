@@ -5,10 +5,10 @@ import {
   type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useFeedback } from '@/components/ui';
+import { useMountCheck } from '@/hooks';
 
 import { createApiError, RequestError } from '../errors';
 import { invalidateServerData } from '../queryClient';
@@ -35,14 +35,7 @@ export function useApiMutation<Data, Failure, Variables, Values extends FieldVal
   const queryClient = useQueryClient();
   const { showSuccess } = useFeedback();
   const showErrorFeedback = useErrorFeedback(options);
-  const isMountedRef = useRef(false);
-
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMounted = useMountCheck();
 
   return useMutation({
     ...generatedOptions,
@@ -51,7 +44,7 @@ export function useApiMutation<Data, Failure, Variables, Values extends FieldVal
     },
     onSuccess: async (data, variables) => {
       // Read before the refetch, whose new data may itself unmount the caller.
-      const wasMounted = isMountedRef.current;
+      const wasMounted = isMounted();
       await invalidateServerData(queryClient);
       const message =
         typeof successMessage === 'function' ? successMessage(data, variables) : successMessage;
@@ -61,7 +54,7 @@ export function useApiMutation<Data, Failure, Variables, Values extends FieldVal
     onError: (error) => {
       // A conflict means that the screen is out of date, and a lost response may hide a commit.
       void invalidateServerData(queryClient);
-      if (onError && isMountedRef.current) onError(error, () => showErrorFeedback(error));
+      if (onError && isMounted()) onError(error, () => showErrorFeedback(error));
       else showErrorFeedback(error);
     },
   });

@@ -12,6 +12,7 @@ export function Switch({ onChange, ...props }: SwitchProps): ReactElement {
   return (
     <PaperSwitch
       accessible
+      aria-disabled={props.disabled}
       hitSlop={10}
       onValueChange={(value) => void onChange(value)}
       {...props}

@@ -8,7 +8,8 @@ export function openReorder({ id }: Order): void {
 
 /** Says why an order whose `isEditable` is false cannot be edited. */
 export function describeEditRestriction({ source, status }: Order): string {
-  if (source !== 'app') return 'Its items come from your online store';
+  if (source === 'storefront') return 'Its items come from your online store';
+  if (source === 'import') return 'Its items come from an imported file';
   if (status === 'cancelled') return "A cancelled order can't be edited";
   if (status === 'completed') return "A completed order can't be edited";
   return 'It already has a payment, refund or write-off';

@@ -23,7 +23,7 @@ export const PAYMENT_BADGES: Record<DisplayedPaymentStatus, BadgeProps> = {
   cancelled: ORDER_STATUSES.cancelled,
 };
 
-/** A row has one badge: Cancelled, else Failed payment, else On hold, else the payment status. */
+/** Returns a row's badge. On hold replaces any payment status except a failed one. */
 export function getRowBadge({ status, displayedPaymentStatus }: OrderSummary): BadgeProps {
   return status === 'on_hold' && displayedPaymentStatus !== 'failed'
     ? ORDER_STATUSES.on_hold

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useQuery } from '@tanstack/react-query';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -11,6 +11,7 @@ import { Button, type Action } from '@/components/ui';
 import { EditorScreen, QueryContent } from '@/features/navigation';
 import { useQueuedCreate } from '@/features/offline';
 import { customerPicker, type CompanyChoice } from '@/features/pickers';
+import { useFocusCheck } from '@/hooks';
 
 import { CustomerFields } from '../components/CustomerFields';
 import { DuplicateNotices } from '../components/DuplicateNotices';
@@ -31,7 +32,7 @@ type Params = Partial<
 function NewCustomerForm({ company }: { company?: CompanyChoice }): ReactElement {
   const { entryId, requestId = '', searchText, excludePending } = useLocalSearchParams<Params>();
   const { editedEntry, saveDraft } = useQueuedCreate('customer', entryId);
-  const navigation = useNavigation();
+  const isFocused = useFocusCheck();
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: zodResolver(customerFormSchema),
@@ -50,7 +51,7 @@ function NewCustomerForm({ company }: { company?: CompanyChoice }): ReactElement
   }
 
   function submitToPicker(customer: CatalogCustomer): void {
-    if (!navigation.isFocused()) return;
+    if (!isFocused()) return;
     leaveWithoutConfirmation(() => customerPicker.submitChoiceFromEditor(requestId, customer));
   }
 

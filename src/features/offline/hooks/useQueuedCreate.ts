@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import type { FieldValues } from 'react-hook-form';
 
 import { applyFieldErrors, invalidateServerData, useClientId, type FieldErrorTarget } from '@/api';
 import { waitAtMost } from '@/api/waitAtMost';
 import { useConfirm, useFeedback } from '@/components/ui';
+import { useFocusCheck } from '@/hooks';
 import { useFormatters } from '@/utils';
 
 import {
@@ -63,12 +64,11 @@ export function useQueuedCreate<Kind extends EntryKind>(
   const confirm = useConfirm();
   const { clientId } = useClientId();
   const { editedEntry, releaseHold } = useEditedEntry(kind, entryId);
-  const navigation = useNavigation();
+  const isFocused = useFocusCheck();
   const id = entryId ?? clientId;
 
   function leaveEditor(isSent: boolean): void {
-    // The user may have left, or been signed out, while the save was waiting for the server.
-    if (!navigation.isFocused()) return;
+    if (!isFocused()) return;
     if (editedEntry && router.canGoBack()) router.back();
     else router.replace(isSent ? getRecordHref(kind, id) : getEntryHref(id));
   }
@@ -98,7 +98,7 @@ export function useQueuedCreate<Kind extends EntryKind>(
     const reason = entry && describeRejection(entry, formatters);
     if (entry?.error && reason) {
       // An open form still has these values, so a new entry would only be a second copy.
-      if (!editedEntry && navigation.isFocused()) await queue.discardEntry(id);
+      if (!editedEntry && isFocused()) await queue.discardEntry(id);
       const isFieldError = form !== undefined && entry.error.code === 'invalid_input';
       if (!isFieldError || !applyFieldErrors(form, entry.error, () => reason)) showError(reason);
       void invalidateServerData(queryClient);

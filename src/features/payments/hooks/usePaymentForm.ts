@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { useApiMutation, useClientId } from '@/api';
+import { toApiError, useApiMutation, useClientId } from '@/api';
 import type { CustomerContact, Invoice, Payment, Receivable } from '@/api/generated';
 import {
   createPaymentMutation,
@@ -66,6 +66,12 @@ function usePrefilledForm({ customer, invoice }: PaymentTarget): UseFormReturn<P
   return form;
 }
 
+/** A 4xx response means that the request stored nothing. */
+function isRejection(error: unknown): boolean {
+  const { status } = toApiError(error);
+  return status !== null && status < 500;
+}
+
 export function usePaymentForm(target: PaymentTarget): PaymentFormState {
   const invoiceId = target.invoice?.id;
   const { formatMoney, getToday, toNoonInstant } = useFormatters();
@@ -99,18 +105,21 @@ export function usePaymentForm(target: PaymentTarget): PaymentFormState {
   });
 
   const submitForm = form.handleSubmit(({ amount, method, reference, receivedAt }) => {
+    const body = {
+      id: clientId,
+      customerId,
+      invoiceId,
+      amount,
+      method,
+      reference: reference || undefined,
+      receivedAt: receivedAt === getToday() ? undefined : toNoonInstant(receivedAt),
+    };
+    const hasUnconfirmedAttempt = mayBeRecorded;
     setMayBeRecorded(true);
-    creation.mutate({
-      body: {
-        id: clientId,
-        customerId,
-        invoiceId,
-        amount,
-        method,
-        reference: reference || undefined,
-        receivedAt: receivedAt === getToday() ? undefined : toNoonInstant(receivedAt),
-      },
-    });
+    creation.mutate(
+      { body },
+      { onError: (error) => setMayBeRecorded(hasUnconfirmedAttempt || !isRejection(error)) },
+    );
   });
 
   return { form, receivable, isSaving: creation.isPending, submitForm };

@@ -1,8 +1,8 @@
-import { useNavigation } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useOfflineReason, type QueryState } from '@/api';
 import { EditorScreen, navigateBack, QueryContent } from '@/features/navigation';
+import { useFocusCheck } from '@/hooks';
 import { useFormatters } from '@/utils';
 
 import { DocumentEditor } from '../components/editor/DocumentEditor';
@@ -23,7 +23,7 @@ function EditForm({
   document,
 }: EditOptions & { document: SalesDocument }): ReactElement {
   const { getToday } = useFormatters();
-  const navigation = useNavigation();
+  const isFocused = useFocusCheck();
   const offlineReason = useOfflineReason('save changes');
   const saveUpdate = useDocumentUpdate(kind, sendUpdate);
   // `document` is refetched in the background, but the edit is based on the version that it opened.
@@ -40,7 +40,7 @@ function EditForm({
       disabledReason={isEditable ? offlineReason : `This ${kind} can no longer be edited.`}
       onSave={async (values, { total }) => {
         const isSaved = await saveUpdate({ values, version, expectedTotal: total });
-        return isSaved && navigation.isFocused() ? { leaveEditor: navigateBack } : null;
+        return isSaved && isFocused() ? { leaveEditor: navigateBack } : null;
       }}
     />
   );
