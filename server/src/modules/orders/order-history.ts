@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { StoreContext } from '../../context.ts';
+import { insertRows } from '../../db/bulk-writes.ts';
 import { matchRecord } from '../../db/expressions.ts';
 import { definePreparedQuery } from '../../db/prepared-query.ts';
 import { invoices } from '../invoices/tables.ts';
@@ -17,9 +18,9 @@ export async function recordOrderEvent(
   { database, store, user, now }: StoreContext,
   event: NewOrderEvent,
 ): Promise<void> {
-  await database
-    .insert(orderEvents)
-    .values({ ...event, storeId: store.id, authorId: user?.id, createdAt: now });
+  await insertRows(database, orderEvents, [
+    { ...event, storeId: store.id, authorId: user?.id, createdAt: now },
+  ]);
 }
 
 const selectEvents = definePreparedQuery('select_order_events', (database) =>
