@@ -46,6 +46,9 @@ describe('customers', () => {
     ['Birch & Stone', 'stone & birch'],
     ['Иван Петров', 'ПЕТРОВ'],
     ['Νίκος Κωστάκης', 'ΚΩΣ'],
+    ['Νίκος Κωστάκης', 'ΝΙΚΟΣ'],
+    ['محمد الأحمد', 'الاحمد'],
+    ['مُحَمَّد', 'محمد'],
     ['北京工具公司', '工具'],
     ['Plumbing 24/7', '24/7'],
   ])('finds %j by %j', async (name, query) => {
@@ -176,7 +179,7 @@ describe('products and companies', () => {
 });
 
 describe('invoices', () => {
-  it.each(['INV-1002', 'inv1002', 'Invoice #1002', '1002'])(
+  it.each(['INV-1002', 'inv1002', 'Invoice #1002', '1002', 'ＩＮＶ１００２', '١٠٠٢'])(
     'finds INV-1002 by %j',
     async (query) => {
       const store = await createTestStore();

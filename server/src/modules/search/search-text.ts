@@ -15,6 +15,12 @@ const CHARACTER_REPLACEMENTS: Record<string, string> = {
   ς: 'σ',
 };
 
+/** `deburr` removes combining accents, but decomposes only Latin letters. */
+const DECOMPOSED_SCRIPT_PATTERN = /[\p{sc=Arabic}\p{sc=Greek}]+/gu;
+
+/** Arabic vowel signs, decomposed hamza and madda, and tatweel, which users usually omit. */
+const ARABIC_DIACRITIC_PATTERN = /[\u064b-\u065f\u0640]/gu;
+
 /** These scripts have no spaces between words, so each of their characters counts as one. */
 const UNSPACED_CHARACTER_PATTERN = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}]/gu;
 
@@ -25,7 +31,12 @@ export interface SearchColumnValues {
 
 /** Returns the words of `text`, folded so that case, accents and punctuation do not matter. */
 export function splitWords(text: string): string[] {
-  const foldedText = deburr(text.normalize('NFKC').toLowerCase())
+  const decomposedText = text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replaceAll(DECOMPOSED_SCRIPT_PATTERN, (letters) => letters.normalize('NFD'));
+  const foldedText = deburr(decomposedText)
+    .replaceAll(ARABIC_DIACRITIC_PATTERN, '')
     .replaceAll(/./gu, (character) => CHARACTER_REPLACEMENTS[character] ?? character)
     .replaceAll(UNSPACED_CHARACTER_PATTERN, ' $& ');
   return foldedText.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];

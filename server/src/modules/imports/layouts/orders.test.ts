@@ -113,6 +113,40 @@ test.each([
   },
 );
 
+test.each([
+  ['is cancelled', `0.00,40.00,${INSTANT}`],
+  ['has an outstanding balance', '60.00,40.00,'],
+])('a refunded deposit is the only payment of a Shopify order that %s', async (_state, cells) => {
+  const { store, importFile } = await createImportStore();
+
+  await importFile('orders', [
+    SHOPIFY_HEADER,
+    `#1002,78,,refunded,USD,100,0,100,${cells},${INSTANT},1,Drill,100`,
+  ]);
+
+  expect(await listItems(store, 'payments')).toMatchObject([
+    { amount: 4000, refundedTotal: 4000, unapplied: 0 },
+  ]);
+});
+
+test.each([
+  ['excludes', '5.00'],
+  ['includes', '15.00'],
+])(
+  'a Shopify line discount counts once when Discount Amount %s it',
+  async (_relation, discount) => {
+    const { store, importFile } = await createImportStore();
+
+    await importFile('orders', [
+      `${SHOPIFY_HEADER},Lineitem discount`,
+      `#1002,78,,paid,USD,85.00,${discount},85.00,0,0,,${INSTANT},1,Drill,60.00,0.00`,
+      `#1002,,,,,,,,,,,${INSTANT},2,Saw,20.00,10.00`,
+    ]);
+
+    expect(await getMetrics(store)).toMatchObject({ grossSales: 10_000, totalSales: 8500 });
+  },
+);
+
 test('neither a second import nor the storefront API duplicates an imported order', async () => {
   const { store, importFile, syncOrder } = await createImportStore();
   await importFile('orders', [SHOPIFY_HEADER, ...SHOPIFY_ORDER]);

@@ -91,3 +91,22 @@ test('a WooCommerce parent is no product, and the regular price counts', async (
     { sku: 'saw', price: 2405, available: 5 },
   ]);
 });
+
+test.each([
+  ['variation,Shirt,S,Red,Slim', 'Shirt - S, Red, Slim'],
+  ['variation,Shirt - Summer,S,Red,Slim', 'Shirt - Summer - S, Red, Slim'],
+  ['variation,"Shirt - S, Red",S,Red,', 'Shirt - S, Red'],
+  ['variation,Sock - 39 - 42,39 - 42,,', 'Sock - 39 - 42'],
+  ['variation,Shirt,,,', 'Shirt'],
+  ['simple,Shirt,S,Red,Slim', 'Shirt'],
+  [`variation,'@Home glasses,"'+1\\,5",Red,Slim`, '@Home glasses - +1,5, Red, Slim'],
+])('the WooCommerce row %j is named %j', async (cells, name) => {
+  const { store, importFile } = await createImportStore();
+
+  await importFile('products', [
+    'ID,Regular price,Type,Name,Attribute 1 value(s),Attribute 2 value(s),Attribute 3 value(s)',
+    `11,12,${cells}`,
+  ]);
+
+  expect(await listItems(store, 'products')).toMatchObject([{ name }]);
+});

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import type { OrderStatus } from '../../orders/order-status.ts';
 import {
   type Cells,
@@ -6,7 +7,13 @@ import {
   normalizeKeyword,
   type RecordInput,
 } from './layout.ts';
-import { readLine, readOrderFields, readPaymentState, readRefundedAmount } from './order-fields.ts';
+import {
+  type LineInput,
+  readLine,
+  readOrderFields,
+  readPaymentState,
+  readRefundedAmount,
+} from './order-fields.ts';
 import { CURRENCY_COLUMN } from './shared-columns.ts';
 import { readAddress } from './shopify-address.ts';
 
@@ -22,7 +29,9 @@ const columns = {
   name: { headers: ['Lineitem name'] },
   quantity: { headers: ['Lineitem quantity'], type: 'number' },
   unitPrice: { headers: ['Lineitem price'], type: 'number' },
+  lineDiscount: { headers: ['Lineitem discount'], type: 'number' },
   currency: CURRENCY_COLUMN,
+  discountedSubtotal: { headers: ['Subtotal'], type: 'number' },
   discountAmount: { headers: ['Discount Amount'], type: 'number' },
   shippingAmount: { headers: ['Shipping'], type: 'number' },
   tax: { headers: ['Taxes'], type: 'number' },
@@ -53,9 +62,32 @@ const columns = {
 
 type OrderCells = Cells<keyof typeof columns>;
 
+/** Adds the line discounts when Subtotal proves that Discount Amount does not include them. */
+function readDiscountAmount(cells: OrderCells, lines: LineInput[]): number {
+  const orderDiscount = cells.getAmount('discountAmount') ?? 0;
+  const lineDiscount = sumBy(cells.splitRows(), (row) => row.getAmount('lineDiscount') ?? 0);
+  if (lineDiscount === 0) return orderDiscount;
+
+  const subtotal = sumBy(lines, ({ quantity = 0, unitPrice = 0 }) => quantity * unitPrice);
+  const combinedDiscount = orderDiscount + lineDiscount;
+  const isSeparate = cells.getAmount('discountedSubtotal') === subtotal - combinedDiscount;
+  return isSeparate ? combinedDiscount : orderDiscount;
+}
+
+/**
+ * The status `refunded` means that every payment was returned. For an order that is cancelled or has
+ * an outstanding balance, that may be a deposit instead of `total`.
+ */
+function readPaidAmountBeforeRefund(cells: OrderCells, total: number): number {
+  const isSettled =
+    !cells.getInstant('cancelledAt') && (cells.getAmount('outstandingAmount') ?? 0) <= 0;
+  return isSettled ? total : (cells.getAmount('refundedAmount') ?? total);
+}
+
 /** The financial status decides: a paid order can have a rounding rest as its outstanding balance. */
 function readPaidAmount(cells: OrderCells, total: number): number {
   const state = readPaymentState(cells);
+  if (state === 'refunded') return readPaidAmountBeforeRefund(cells, total);
   if (state !== 'partially_paid') return state === 'unpaid' ? 0 : total;
   const outstandingAmount = cells.getAmount('outstandingAmount');
   if (outstandingAmount === undefined) throw cells.createError('required', 'outstandingAmount');
@@ -82,6 +114,7 @@ function readOrder(cells: OrderCells): RecordInput {
   const total = cells.getAmount('total');
   if (total === undefined) throw cells.createError('required', 'total');
   const paidAmount = readPaidAmount(cells, total);
+  const lines = rows.map(readLine);
   return {
     ...fields,
     status: readStatus(cells, paidAmount),
@@ -92,7 +125,8 @@ function readOrder(cells: OrderCells): RecordInput {
     },
     billingAddress: readAddress(cells, 'billing'),
     shippingAddress: readAddress(cells, 'shipping'),
-    lines: rows.map(readLine),
+    lines,
+    discountAmount: readDiscountAmount(cells, lines),
     total,
     paidAmount,
     refundedAmount: readRefundedAmount(cells, paidAmount),
