@@ -10,7 +10,7 @@ export type ErrorMessages = Partial<
 
 const COMMON_MESSAGES: ErrorMessages = {
   id_conflict: 'This was already saved with your earlier values. Check it before adding it again.',
-  stale_version: 'Someone else just changed these details. Check them, then save again.',
+  stale_version: 'These details changed after you opened them. Check them, then save again.',
   rate_limited: ({ retryAfterSeconds = 60 }) => {
     const minuteCount = Math.ceil(Number(retryAfterSeconds) / 60);
     return `Too many attempts. Try again in ${formatCount(minuteCount, 'minute')}.`;

@@ -143,7 +143,7 @@ describe('editor', () => {
     });
 
     await pressControl('Save customer');
-    await screen.findByText(/^Someone else just changed/);
+    await screen.findByText(/^These details changed/);
     await screen.findByDisplayValue('123 45 678');
     await pressControl('Save customer');
 
@@ -152,6 +152,26 @@ describe('editor', () => {
       name: 'Ada Rentals',
       phone: '123 45 678',
     });
+  });
+
+  test('an edit retried after a lost response keeps the text typed since', async () => {
+    const store = await createTestStore();
+    const { id } = await addCustomer(store);
+    const proxy = await startFaultProxy(store);
+    const app = await renderApp({ store: proxy.store, path: `/customers/${id}` });
+    await pressControl('Edit customer');
+    await fillField('Name', 'Ada Rentals');
+    proxy.setFault(`PUT /api/customers/${id}`, 'dropResponse');
+    await pressControl('Save customer');
+    await screen.findByText(/^Can't reach your store/);
+    await screen.findByText('Ada Rentals', { includeHiddenElements: true });
+    proxy.clearFaults();
+
+    await fillField('Name', 'Ada Rentals West');
+    await pressControl('Save customer');
+
+    await waitFor(() => expect(app.getPathname()).toBe(`/customers/${id}`));
+    expect(await listStoredCustomers(store)).toMatchObject([{ name: 'Ada Rentals West' }]);
   });
 
   test('leaving an edited form asks first', async () => {

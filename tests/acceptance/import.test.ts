@@ -4,6 +4,7 @@ import { listProducts } from '@/api/generated';
 import { createTestStore, pressControl, renderApp } from '@tests/support';
 import { startFaultProxy } from '@tests/support/faultProxy';
 import { createLocalFile } from '@tests/support/localFiles';
+import { queryStoreDatabase, runWithSkuLocked } from '@tests/support/storeDatabase';
 import { waitForCatalog } from '@tests/support/waitForCatalog';
 
 const PRODUCTS = 'SKU,Name,Price\nDRL,Drill,189.00\nSAW,Saw,24.50';
@@ -23,7 +24,12 @@ async function openImport() {
 
   const countProducts = async () =>
     (await listProducts({ client: store.client })).data.items.length;
-  return { app, proxy, chooseFile, countProducts };
+  const waitForRunningImport = () =>
+    waitFor(async () => {
+      const sql = "select id from import_runs where store_id = $1 and status = 'running'";
+      expect(await queryStoreDatabase(store, sql)).toHaveLength(1);
+    });
+  return { app, store, proxy, chooseFile, countProducts, waitForRunningImport };
 }
 
 test('a file is previewed first, and imported on confirmation', async () => {
@@ -49,6 +55,37 @@ test('imported products join the offline catalog at once', async () => {
   await app.navigateTo('/products');
 
   expect(await screen.findByText('Drill')).toBeVisible();
+});
+
+test('an import that finishes after its screen has closed updates the offline catalog', async () => {
+  const { app, store, chooseFile, waitForRunningImport } = await openImport();
+  await waitForCatalog();
+  await chooseFile(PRODUCTS);
+  await screen.findByText('Ready to import');
+
+  await runWithSkuLocked(store, 'SAW', async () => {
+    await pressControl('Import 2 products');
+    await waitForRunningImport();
+    await app.navigateBack();
+    expect(app.getPathname()).not.toBe('/import');
+  });
+
+  await waitForCatalog('Drill');
+});
+
+test('a file chosen after a cancelled preview waits for that dry run to finish', async () => {
+  const { store, chooseFile, waitForRunningImport } = await openImport();
+
+  await runWithSkuLocked(store, 'SAW', async () => {
+    await chooseFile(PRODUCTS);
+    await waitForRunningImport();
+    await screen.findByText('Checking every row');
+    await pressControl('Cancel');
+    await chooseFile('SKU,Name,Price\nAXE,Axe,31.00');
+    expect(await screen.findByText('Waiting for your store')).toBeVisible();
+  });
+
+  expect(await screen.findByRole('button', { name: 'Import 1 product' })).toBeVisible();
 });
 
 test('a rejection shows its row, column and reason, and blocks the import', async () => {

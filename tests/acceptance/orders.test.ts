@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
+import { getOrder } from '@/api/generated';
 import {
   addCustomer,
   addOrder,
@@ -9,6 +10,7 @@ import {
   pressControl,
   renderApp,
 } from '@tests/support';
+import { startFaultProxy } from '@tests/support/faultProxy';
 
 function findOrderRow({ number }: { number: string }) {
   return screen.findByRole('button', { name: new RegExp(number) });
@@ -133,4 +135,25 @@ describe('order detail', () => {
       await screen.findByRole('button', { name: /^Edit order, It already has a payment/ }),
     ).toBeDisabled();
   });
+});
+
+test('an edit retried after a lost response names the earlier save, and keeps later changes', async () => {
+  const store = await createTestStore();
+  const { id } = await addOrder(store);
+  const proxy = await startFaultProxy(store);
+  await renderApp({ store: proxy.store, path: `/orders/${id}/edit` });
+  await fillField('Quantity of Claw hammer', '3');
+  proxy.setFault(`PUT /api/orders/${id}`, 'dropResponse');
+  await pressControl('Save order');
+  await screen.findByText(/^Can't reach your store/);
+  proxy.clearFaults();
+
+  await fillField('Quantity of Claw hammer', '4');
+  await pressControl('Save order');
+  expect(await screen.findByText(/your last save went through/)).toBeVisible();
+  await pressControl('Save again');
+
+  await screen.findByText('Order saved');
+  const { data } = await getOrder({ client: store.client, path: { id } });
+  expect(data).toMatchObject({ itemCount: 4, version: 3 });
 });

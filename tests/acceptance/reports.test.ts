@@ -79,6 +79,29 @@ test('traffic reads "Not set up" before its first event, and the owner can set i
   expect(screen.queryByText('Site visits')).toBeNull();
 });
 
+test('"Set up site analytics" opens the new integration directly', async () => {
+  const app = await renderApp({ store: await createTestStore(), path: '/integrations' });
+  await screen.findByText('Add an integration');
+  await app.navigateTo('/reports/traffic');
+
+  await pressControl('Set up site analytics');
+
+  expect(await screen.findByRole('button', { name: 'Add integration' })).toBeVisible();
+  expect(app.getSearchParams()).toMatchObject({ kind: 'site_analytics' });
+});
+
+test('"Set up site analytics" opens an existing integration that has no events', async () => {
+  const store = await createTestStore();
+  const { id } = await addSiteAnalytics(store);
+  const app = await renderApp({ store, path: '/integrations' });
+  await screen.findByText('Add an integration');
+  await app.navigateTo('/reports/traffic');
+
+  await pressControl('Set up site analytics');
+
+  await waitFor(() => expect(app.getPathname()).toBe(`/integrations/${id}`));
+});
+
 test('a visitor appears on the traffic card', async () => {
   const store = await createTestStore();
   const { key } = await addSiteAnalytics(store);

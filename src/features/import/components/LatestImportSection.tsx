@@ -8,7 +8,7 @@ import type { Tone } from '@/theme';
 import { joinMetadata, useFormatters } from '@/utils';
 
 import { countChanges, formatRecordCount } from '../entityTypes';
-import { POLL_INTERVAL_MS } from '../hooks/useImportRun';
+import { POLL_INTERVAL_MS } from '../waitForImportRun';
 
 function describeOutcome(run: ImportRun): { title: string; icon: IconName; tone: Tone } {
   if (run.status === 'running') {

@@ -10,6 +10,12 @@ import { StepLayout, type StepProps } from './StepLayout';
 type ProgressStepProps = StepProps & Extract<ImportState, { progress: number }>;
 
 function describeProgress({ step, request }: ProgressStepProps): { title: string; hint: string } {
+  if (step === 'waiting') {
+    return {
+      title: 'Waiting for your store',
+      hint: "It's finishing with the file you cancelled. This one is next.",
+    };
+  }
   if (step === 'uploading') {
     return { title: 'Sending the file', hint: 'Keep the app open until the file is sent.' };
   }

@@ -7,16 +7,17 @@ import type { ImportRun } from '@/api/generated';
 import { getImportOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { useFeedback } from '@/components/ui';
 import { useRefreshCatalog } from '@/features/offline';
+import { useMountCheck } from '@/hooks';
 import { useServices } from '@/services';
 
 import { uploadImportFile, type ImportRequest } from '../uploadImportFile';
+import { POLL_INTERVAL_MS, waitForImportRun } from '../waitForImportRun';
 
-export const POLL_INTERVAL_MS = 1000;
 /** The server registers a run shortly after the last byte, so an earlier 404 proves nothing. */
 const REGISTRATION_DELAY_MS = 3000;
 
 export type ImportState =
-  | { step: 'uploading' | 'running' | 'reconnecting'; progress: number }
+  | { step: 'waiting' | 'uploading' | 'running' | 'reconnecting'; progress: number }
   | { step: 'failed'; error: Error }
   | { step: 'finished'; run: ImportRun };
 
@@ -41,13 +42,27 @@ function isFinished(run: ImportRun | undefined): boolean {
 /** Polls the run by its id, for its progress and for its result if the upload's response is lost. */
 export function useImportRun(): ImportControls {
   const { uploader } = useServices();
+  const refreshCatalog = useRefreshCatalog();
+  const isMounted = useMountCheck();
+  const [cancelledRunId, setCancelledRunId] = useState<string>();
   const [sentFraction, setSentFraction] = useState(0);
   const [failedAt, setFailedAt] = useState(Infinity);
   const controllerRef = useRef<AbortController>(null);
 
   const upload = useMutation({
-    mutationFn: (request: ImportRequest & { id: string; signal: AbortSignal }) =>
-      uploadImportFile(uploader, { ...request, onProgress: setSentFraction }),
+    mutationFn: async (request: ImportRequest & { id: string; signal: AbortSignal }) => {
+      // The server completes a cancelled dry run, and rejects every other file until then.
+      if (cancelledRunId) await waitForImportRun(cancelledRunId, request.signal);
+      if (!request.signal.aborted) setCancelledRunId(undefined);
+      return uploadImportFile(uploader, { ...request, onProgress: setSentFraction });
+    },
+    // Unlike `useImportCompletion`, this also runs after the screen has unmounted.
+    onSettled: (_run, _error, { id, dryRun, signal }) => {
+      if (dryRun) return;
+      void waitForImportRun(id, signal).then(() => {
+        if (!isMounted()) refreshCatalog();
+      });
+    },
   });
 
   function hasNoRun(poll: { error: unknown; errorUpdatedAt: number }): boolean {
@@ -74,6 +89,7 @@ export function useImportRun(): ImportControls {
   function getState(): ImportState {
     if (run && isFinished(run)) return { step: 'finished', run };
     if (upload.error && hasNoRun(poll)) return { step: 'failed', error: upload.error };
+    if (cancelledRunId) return { step: 'waiting', progress: 0 };
     if (!isAwaitingResult) return { step: 'uploading', progress: sentFraction };
     const isDisconnected =
       upload.isError && (poll.isPaused || poll.errorUpdatedAt > poll.dataUpdatedAt);
@@ -93,6 +109,7 @@ export function useImportRun(): ImportControls {
       );
     },
     resetRun: () => {
+      if (isAwaitingResult && !isFinished(run)) setCancelledRunId(upload.variables.id);
       upload.reset();
       controllerRef.current?.abort();
     },

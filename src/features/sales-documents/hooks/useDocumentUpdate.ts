@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { toApiError, useApiMutation, type ErrorMessages } from '@/api';
 import { useConfirm } from '@/components/ui';
 import { describeChangedTotal, KIND_LABELS } from '@/features/offline';
@@ -19,6 +21,23 @@ const ERROR_MESSAGES: ErrorMessages = {
   product_inactive: ({ sku }) => `${sku} is no longer sold. Remove it and save again.`,
 };
 
+function describeConflict(
+  kind: DocumentKind,
+  mayBeOwnEdit: boolean,
+): { title: string; message: string; confirmLabel: string } {
+  return mayBeOwnEdit
+    ? {
+        title: `Save this ${kind} again?`,
+        message: `This ${kind} has a newer version, probably because your last save went through after all. Saving again replaces it.`,
+        confirmLabel: 'Save again',
+      }
+    : {
+        title: 'Replace the newer version?',
+        message: `This ${kind} was changed while you were editing it. Saving yours replaces those changes.`,
+        confirmLabel: 'Save mine',
+      };
+}
+
 /**
  * Returns a function that saves an edit and resolves to whether it succeeded. After a concurrent
  * edit it asks before overwriting that one.
@@ -29,6 +48,8 @@ export function useDocumentUpdate(
 ): (update: DocumentUpdate) => Promise<boolean> {
   const confirm = useConfirm();
   const formatters = useFormatters();
+  // The version that a save without a response created, if the server committed it.
+  const unconfirmedVersionRef = useRef<number>(null);
   const { mutateAsync } = useApiMutation(
     { mutationFn: sendUpdate },
     {
@@ -48,16 +69,17 @@ export function useDocumentUpdate(
       await mutateAsync(update);
       return true;
     } catch (error) {
-      const { code, details } = toApiError(error);
+      const { status, code, details } = toApiError(error);
+      if (status === null || status >= 500) unconfirmedVersionRef.current = update.version + 1;
       if (code !== 'stale_version') return false;
+      const currentVersion = Number(details.currentVersion);
+      const mayBeOwnEdit = currentVersion === unconfirmedVersionRef.current;
       const isConfirmed = await confirm({
-        title: 'Replace the newer version?',
-        message: `This ${kind} was changed while you were editing it. Saving yours replaces those changes.`,
-        confirmLabel: 'Save mine',
+        ...describeConflict(kind, mayBeOwnEdit),
         cancelLabel: 'Keep editing',
-        isDestructive: true,
+        isDestructive: !mayBeOwnEdit,
       });
-      return isConfirmed && saveUpdate({ ...update, version: Number(details.currentVersion) });
+      return isConfirmed && saveUpdate({ ...update, version: currentVersion });
     }
   };
 }
