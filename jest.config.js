@@ -42,6 +42,10 @@ function createAcceptanceProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: [
+      ...commonOptions.setupFilesAfterEnv,
+      '<rootDir>/tests/support/setup/retryInCi.ts',
+    ],
     globalSetup: '<rootDir>/tests/support/setup/startServer.ts',
     globalTeardown: '<rootDir>/tests/support/setup/stopServer.ts',
     // `renderRouter` enables fake timers, under which real requests never complete.

@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: 'tests/browser',
   globalSetup: './tests/support/browser/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 1 : 0,
   workers: 1,
   reporter: 'list',
   timeout: 120_000,

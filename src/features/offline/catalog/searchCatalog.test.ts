@@ -17,6 +17,7 @@ const CUSTOMERS = [
   buildCustomer('Ada Tools', { email: 'purchasing@adatools.example' }),
   buildCustomer('Łódź Narzędzia', { phone: '123 45 678' }),
   buildCustomer('Søren Weiß', { companyName: 'Birch & Stone' }),
+  buildCustomer('مُحَمَّد'),
 ];
 
 it.each([
@@ -24,6 +25,7 @@ it.each([
   ['12345678', ['Łódź Narzędzia']],
   ['(123) 456-78', ['Łódź Narzędzia']],
   ['WEISS soren', ['Søren Weiß']],
+  ['محمد', ['مُحَمَّد']],
   ['birch', ['Søren Weiß']],
   ['purchasing@', ['Ada Tools']],
   ['ada', ['Ada Tools', 'Nevada Supply']],

@@ -16,6 +16,9 @@ const BASE_LETTERS: Record<string, string> = {
   '’': "'",
 };
 
+/** Combining accents, Arabic vowel signs and tatweel, and the number sign. */
+const IGNORED_CHARACTER_PATTERN = /[\u0300-\u036f\u064b-\u065f]|[\u0640#]/g;
+
 const PHONE_QUERY_PATTERN = /^[\d\s().+-]*\d[\d\s().+-]*$/;
 
 const searchTexts = new WeakMap<object, string>();
@@ -24,7 +27,7 @@ function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(/[\u0300-\u036f]|#/g, '')
+    .replace(IGNORED_CHARACTER_PATTERN, '')
     .replace(/[^ -~]/g, (character) => BASE_LETTERS[character] ?? character);
 }
 
