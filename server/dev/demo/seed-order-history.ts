@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { faker } from '@faker-js/faker/locale/base';
 import { isWeekend } from 'date-fns/isWeekend';
 import { parseISO } from 'date-fns/parseISO';
-import { sumBy } from '../../src/db/rows.ts';
+import { sumBy } from 'es-toolkit/math';
 import { changeOrderStatus } from '../../src/modules/orders/change-order-status.ts';
 import { createOrder } from '../../src/modules/orders/create-order.ts';
 import type { NewOrder, OrderDetail } from '../../src/modules/orders/schemas.ts';

@@ -10,7 +10,3 @@ export function getOnlyRow<Row>(rows: Row[]): Row {
 export function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
   return new Map(rows.map((row) => [row.id, row]));
 }
-
-export function sumBy<Row>(rows: readonly Row[], getValue: (row: Row) => number): number {
-  return rows.reduce((sum, row) => sum + getValue(row), 0);
-}
