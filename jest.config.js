@@ -44,6 +44,7 @@ function createAcceptanceProject(platform) {
     testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
     setupFilesAfterEnv: [
       ...commonOptions.setupFilesAfterEnv,
+      '<rootDir>/tests/support/setup/disableKeepAlive.ts',
       '<rootDir>/tests/support/setup/retryInCi.ts',
     ],
     globalSetup: '<rootDir>/tests/support/setup/startServer.ts',
